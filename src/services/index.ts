@@ -1,0 +1,4 @@
+export type * from './location';
+export type * from './mapView';
+export type * from './paymentSheet';
+export type * from './services';
