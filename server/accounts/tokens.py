@@ -1,9 +1,21 @@
 """Bearer tokens: one per login, stored as a digest."""
 
+from dataclasses import dataclass
+
 from knox.models import AuthToken
 
 from accounts.events import TOKENS_REVOKED_EVENT, send_account_event
 from accounts.models import User
+
+
+@dataclass(frozen=True)
+class AuthSession:
+    token: str
+    user: User
+
+
+def create_session(user: User) -> AuthSession:
+    return AuthSession(issue_token(user), user)
 
 
 def issue_token(user: User) -> str:

@@ -1,9 +1,11 @@
 import logging
 from typing import Any
 
+import kombu.exceptions
 from django.core.exceptions import PermissionDenied
 from django.db import OperationalError
 from django.http import Http404
+from redis import RedisError
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -36,8 +38,8 @@ def _convert_exception(exception: Exception) -> ApplicationError | None:
             return build_generic_error(404)
         case PermissionDenied():
             return build_generic_error(403)
-        case OperationalError():
-            logger.error("Database operation failed", exc_info=exception)
+        case OperationalError() | RedisError() | kombu.exceptions.OperationalError():
+            logger.error("PostgreSQL or Redis operation failed", exc_info=exception)
             return build_generic_error(503)
         case _:
             return None

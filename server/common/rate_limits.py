@@ -4,6 +4,7 @@ import ipaddress
 import logging
 import math
 import time
+from collections.abc import Callable
 from functools import cache
 
 import limits
@@ -43,23 +44,26 @@ class FailoverRateLimiter:
         self._retry_at = 0.0
 
     def count_request(self, rate: str, *identifiers: str) -> None:
+        limit = parse_rate(rate)
+
+        def increment_counter(limiter: FixedWindowRateLimiter) -> None:
+            if not limiter.hit(limit, *identifiers):
+                reset_time = limiter.get_window_stats(limit, *identifiers).reset_time
+                raise RateLimitError(retry_after_s=max(1, math.ceil(reset_time - time.time())))
+
+        self._run_with_failover(increment_counter)
+
+    def clear_counter(self, rate: str, *identifiers: str) -> None:
+        self._run_with_failover(lambda limiter: limiter.clear(parse_rate(rate), *identifiers))
+
+    def _run_with_failover(self, operation: Callable[[FixedWindowRateLimiter], None]) -> None:
         if time.monotonic() >= self._retry_at:
             try:
-                _count_request(self._shared_limiter, rate, identifiers)
-                return
+                return operation(self._shared_limiter)
             except RedisError as error:
                 logger.warning("Rate limit storage failed with %s", type(error).__name__)
                 self._retry_at = time.monotonic() + STORAGE_RETRY_INTERVAL_S
-        _count_request(self._local_limiter, rate, identifiers)
-
-
-def _count_request(
-    limiter: FixedWindowRateLimiter, rate: str, identifiers: tuple[str, ...]
-) -> None:
-    limit = parse_rate(rate)
-    if not limiter.hit(limit, *identifiers):
-        reset_time = limiter.get_window_stats(limit, *identifiers).reset_time
-        raise RateLimitError(retry_after_s=max(1, math.ceil(reset_time - time.time())))
+        return operation(self._local_limiter)
 
 
 @cache
@@ -70,6 +74,10 @@ def get_rate_limiter() -> FailoverRateLimiter:
 def enforce_rate_limit(scope: str, key: str, rate: str) -> None:
     """Count one request for `key`; raise `RateLimitError` above `rate`, such as "5/hour"."""
     get_rate_limiter().count_request(rate, scope, key)
+
+
+def clear_rate_limit(scope: str, key: str, rate: str) -> None:
+    get_rate_limiter().clear_counter(rate, scope, key)
 
 
 def enforce_client_rate_limit(request: HttpRequest, scope: str) -> None:

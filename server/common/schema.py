@@ -2,12 +2,8 @@
 
 from typing import Any
 
-from drf_spectacular.extensions import OpenApiSerializerExtension
-from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.utils import Direction, OpenApiResponse, inline_serializer
+from drf_spectacular.utils import OpenApiResponse, inline_serializer
 from rest_framework import serializers
-
-from common.serializers import StrictSerializer
 
 ERROR_RESPONSE = inline_serializer(
     "ErrorResponse",
@@ -35,10 +31,9 @@ def describe_errors(codes_by_status: dict[int, str] | None = None) -> dict[Any, 
     }
 
 
-class StrictSerializerExtension(OpenApiSerializerExtension):  # type: ignore[no-untyped-call]
-    target_class = StrictSerializer
-    match_subclasses = True
-
-    def map_serializer(self, auto_schema: AutoSchema, direction: Direction) -> dict[str, Any]:
-        schema = super().map_serializer(auto_schema, direction)
-        return {**schema, "additionalProperties": False}
+def forbid_unknown_request_fields(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Postprocessing hook that documents the rule of `StrictSerializer`."""
+    for name, schema in result["components"]["schemas"].items():
+        if name.endswith("Request") and "properties" in schema:
+            schema["additionalProperties"] = False
+    return result

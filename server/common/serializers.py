@@ -3,14 +3,21 @@ from collections.abc import Mapping
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.request import Request
 
-from common.text import is_invisible
+from common.text import strip_invisible
 
 LINE_BREAKS_AND_TABS = re.compile(r"[\t\n\v\f\r\x85\u2028\u2029]+")
 
 
 class StrictSerializer(serializers.Serializer[Any]):
     """A request serializer that rejects undeclared fields instead of ignoring them."""
+
+    @classmethod
+    def validate_request(cls, request: Request) -> dict[str, Any]:
+        serializer = cls(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        return dict(serializer.validated_data)
 
     def to_internal_value(self, data: Any) -> Any:
         if isinstance(data, Mapping):
@@ -50,7 +57,7 @@ class UserTextField(StrictCharField):
 
     def to_internal_value(self, data: Any) -> str:
         text = super().to_internal_value(data)
-        if all(is_invisible(character) for character in text):
+        if not strip_invisible(text):
             if not self.allow_blank:
                 self.fail("blank")
             return ""

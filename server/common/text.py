@@ -24,3 +24,8 @@ def is_invisible(character: str) -> bool:
 
 def _is_dash(character: str) -> bool:
     return character == MINUS_SIGN or unicodedata.category(character) == "Pd"
+
+
+def strip_invisible(text: str) -> str:
+    """Remove the whitespace and format characters, such as direction marks, around `text`."""
+    return text.strip("".join(filter(is_invisible, set(text))))

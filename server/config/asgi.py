@@ -10,6 +10,7 @@ http_application = get_asgi_application()
 # Consumers import models, which requires the app registry that the call above populates.
 from payments.routing import websocket_urlpatterns  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
-)
+# The stubs of Channels expect a private subclass of URLPattern that path() never returns.
+websocket_application = URLRouter(websocket_urlpatterns)  # type: ignore[arg-type]
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})

@@ -118,6 +118,11 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "The registry of permanent location codes.",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "DISABLE_DOCSTRING_DESCRIPTIONS": True,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "common.schema.forbid_unknown_request_fields",
+    ],
     "ENUM_SUFFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
@@ -137,7 +142,7 @@ RATE_LIMIT_AUTH = env.str("RATE_LIMIT_AUTH", default="60/minute")
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
-AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
+AUTHENTICATION_BACKENDS = ["accounts.backends.RateLimitedBackend"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
 ]
@@ -152,6 +157,8 @@ ACCOUNT_RATE_LIMITS = False
 REST_AUTH = {
     "SESSION_LOGIN": False,
     "TOKEN_MODEL": "knox.models.AuthToken",
+    "TOKEN_CREATOR": "accounts.services.create_password_session",
+    "TOKEN_SERIALIZER": "accounts.serializers.AuthSessionSerializer",
 }
 
 REST_KNOX = {

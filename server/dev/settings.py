@@ -30,8 +30,7 @@ SOCIALACCOUNT_PROVIDERS = {
 
 MEDIA_ROOT = DEV_DATA_DIRECTORY / "media"
 
-EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
-EMAIL_FILE_PATH = DEV_DATA_DIRECTORY / "mail"
+EMAIL_BACKEND = "dev.mail.DirectoryEmailBackend"
 
 CHANNEL_LAYERS = {
     "default": {

@@ -65,7 +65,7 @@ class StubRequestHandler(BaseHTTPRequestHandler):
         with contextlib.suppress(ConnectionError):
             self.write_response(response)
 
-    do_GET = do_POST = handle_request  # noqa: N815
+    do_GET = do_POST = handle_request
 
     def write_response(self, response):
         body = response.body

@@ -1,0 +1,13 @@
+{% extends "admin/base_site.html" %}
+{% load static %}
+
+{% block extrastyle %}
+{{ block.super }}
+<link rel="stylesheet" href="{% static 'common/admin.css' %}">
+<link rel="icon" href="{% static 'common/logo.svg' %}">
+{% endblock %}
+
+{% block branding %}
+<img class="site-logo" src="{% static 'common/logo.svg' %}" alt="">
+{{ block.super }}
+{% endblock %}
