@@ -1,0 +1,36 @@
+@font-face {
+  font-family: PretendardStd-Regular;
+  src: url('../../assets/fonts/PretendardStd-Regular.otf');
+}
+
+@font-face {
+  font-family: PretendardStd-Medium;
+  src: url('../../assets/fonts/PretendardStd-Medium.otf');
+}
+
+@font-face {
+  font-family: PretendardStd-SemiBold;
+  src: url('../../assets/fonts/PretendardStd-SemiBold.otf');
+}
+
+@font-face {
+  font-family: PretendardStd-Bold;
+  src: url('../../assets/fonts/PretendardStd-Bold.otf');
+}
+
+@font-face {
+  font-family: JetBrainsMono-Bold;
+  src: url('../../assets/fonts/JetBrainsMono-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}
