@@ -1,0 +1,4 @@
+export * from './FakeMapView';
+export * from './fakeServices';
+export * from './FakeWebSocket';
+export * from './renderApp';
