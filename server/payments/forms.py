@@ -61,7 +61,7 @@ class PlanPriceForm(forms.ModelForm[PlanPrice]):
                 self.add_error("amount", f"Enter a whole number: {currency} has no decimals.")
 
 
-class PlanPriceFormSet(forms.BaseInlineFormSet[PlanPrice, ClassPlan, PlanPriceForm]):
+class PlanPriceFormSet(forms.BaseInlineFormSet[PlanPrice, ClassPlan, forms.ModelForm[PlanPrice]]):
     def clean(self) -> None:
         super().clean()
         if any(self.errors):

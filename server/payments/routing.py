@@ -2,4 +2,7 @@ from django.urls import path
 
 from payments.consumers import AddressEventConsumer
 
-websocket_urlpatterns = [path("ws/addresses", AddressEventConsumer.as_asgi())]
+websocket_urlpatterns = [
+    # django-stubs types `path` for HTTP views only.
+    path("ws/addresses", AddressEventConsumer.as_asgi()),  # type: ignore[arg-type]
+]

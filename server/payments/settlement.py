@@ -102,6 +102,11 @@ def record_manual_refund(payment_id: UUID) -> bool:
     return True
 
 
+def dismiss_review(payment_id: UUID) -> bool:
+    """Clear the review of a settled payment. Return False if it is unsettled."""
+    return bool(Payment.objects.filter(pk=payment_id, next_check_at=None).update(review_reason=""))
+
+
 def _apply_successful_charge(payment: Payment, charge: Charge) -> None:
     if (charge.amount_minor, charge.currency) != (payment.amount_minor, payment.currency):
         _request_review(payment, ReviewReason.AMOUNT_MISMATCH)

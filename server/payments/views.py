@@ -76,9 +76,7 @@ class PurchaseView(APIView):
         """Buy an address. It is active after 201; after 202 it is pending, and the client polls."""
         idempotency_key = request.headers.get(IDEMPOTENCY_KEY_HEADER, "")
         validate_idempotency_key(idempotency_key)
-        serializer = PurchaseSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        address_fields = dict(serializer.validated_data)
+        address_fields = PurchaseSerializer.validate_request(request)
         payment_fields = address_fields.pop("payment")
         order = Order(cast(User, request.user), idempotency_key, address_fields)
 
