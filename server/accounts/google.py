@@ -7,6 +7,7 @@ from allauth.socialaccount.models import SocialAccount
 from django.contrib.auth.hashers import make_password
 from django.core.exceptions import ValidationError
 from django.db import transaction
+from django.db.models import QuerySet
 from django.http import HttpRequest
 from requests import RequestException
 
@@ -47,8 +48,13 @@ def _verify_id_token(request: HttpRequest, id_token: str) -> Claims:
     return claims
 
 
+def _filter_links(claims: Claims) -> QuerySet[SocialAccount]:
+    links: QuerySet[SocialAccount] = SocialAccount.objects.all()
+    return links.filter(provider=PROVIDER, uid=claims["sub"])
+
+
 def _lock_linked_user(claims: Claims) -> User | None:
-    links = SocialAccount.objects.filter(provider=PROVIDER, uid=claims["sub"])
+    links = _filter_links(claims)
     user = User.objects.select_for_update().filter(id__in=links.values("user_id")).first()
     # A password reset may have removed the link while this transaction waited for the lock.
     return user if links.exists() else None
@@ -63,14 +69,15 @@ def _link_user(claims: Claims) -> User:
             "password": make_password(None),
         },
     )
-    if _proves_email_ownership(claims):
-        if not is_email_verified(user):
-            if not created:
-                _revoke_unverified_credentials(user)
-            mark_email_verified(user)
-    elif not created:
+    if _filter_links(claims).filter(user=user).exists():
+        return user  # A concurrent sign-in has just created the link.
+    is_owner = _proves_email_ownership(claims)
+    if not created and not is_owner:
         raise EmailInUseError
-    SocialAccount.objects.get_or_create(provider=PROVIDER, uid=claims["sub"], user=user)
+    if is_owner and not is_email_verified(user):
+        _revoke_unverified_credentials(user)
+        mark_email_verified(user)
+    SocialAccount.objects.create(provider=PROVIDER, uid=claims["sub"], user=user)
     return user
 
 

@@ -6,11 +6,23 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+import limits
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes generic Django classes such as ModelAdmin[Model] subscriptable at run time.
 django_stubs_ext.monkeypatch()
 
 env = environ.Env()
+
+
+def read_rate_limit(name: str, default: str) -> str:
+    rate: str = env.str(name, default=default)
+    try:
+        limits.parse(rate)
+    except ValueError as error:
+        raise ImproperlyConfigured(f"{name} must have the form 600/minute, got {rate!r}") from error
+    return rate
+
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -43,7 +55,6 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
-    "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
@@ -67,7 +78,6 @@ TEMPLATES = [
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
-APPEND_SLASH = False
 STATIC_URL = "/static/"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
@@ -134,10 +144,10 @@ SPECTACULAR_SETTINGS = {
 }
 
 # Requests per client IP address. Carrier-grade NAT puts many users behind one address.
-RATE_LIMIT_LOOKUP = env.str("RATE_LIMIT_LOOKUP", default="600/minute")
-RATE_LIMIT_GEOCODE = env.str("RATE_LIMIT_GEOCODE", default="600/minute")
-RATE_LIMIT_ROUTE = env.str("RATE_LIMIT_ROUTE", default="120/minute")
-RATE_LIMIT_AUTH = env.str("RATE_LIMIT_AUTH", default="60/minute")
+RATE_LIMIT_LOOKUP = read_rate_limit("RATE_LIMIT_LOOKUP", default="600/minute")
+RATE_LIMIT_GEOCODE = read_rate_limit("RATE_LIMIT_GEOCODE", default="600/minute")
+RATE_LIMIT_ROUTE = read_rate_limit("RATE_LIMIT_ROUTE", default="120/minute")
+RATE_LIMIT_AUTH = read_rate_limit("RATE_LIMIT_AUTH", default="60/minute")
 
 # Accounts
 

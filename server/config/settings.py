@@ -5,7 +5,7 @@ from urllib.parse import urlsplit
 from django.core.exceptions import ImproperlyConfigured
 
 from config.base_settings import *  # noqa: F403
-from config.base_settings import BASE_DIR, GATEWAY_URL, env
+from config.base_settings import BASE_DIR, env
 
 MIN_SECRET_KEY_LENGTH = 50
 REDIS_TIMEOUT_S = 1
@@ -30,6 +30,8 @@ if not PUBLIC_URL.startswith("https://"):
 
 ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
 PROXY_COUNT = int(require_variable("PROXY_COUNT"))
+if PROXY_COUNT < 0:
+    raise ImproperlyConfigured(f"PROXY_COUNT must not be negative, got {PROXY_COUNT}")
 # Without a proxy, the client controls X-Forwarded-Proto.
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if PROXY_COUNT else None
 SECURE_SSL_REDIRECT = True
@@ -111,7 +113,7 @@ SOCIALACCOUNT_PROVIDERS = {"google": {"APPS": [{"client_id": GOOGLE_CLIENT_ID}]}
 
 # Card payments are optional, but a partial configuration would fail at the first purchase.
 
-if GATEWAY_URL:
+if env.str("GATEWAY_URL", default=""):
     require_variable("GATEWAY_API_KEY")
     require_variable("GOOGLE_PAY_MERCHANT_ID")
     require_variable("GOOGLE_PAY_COUNTRY_CODE")
