@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from decimal import Decimal
 
 from django.db import IntegrityError, transaction
-from django.utils import timezone
 from psycopg.errors import UniqueViolation
 
 from accounts.models import User
@@ -104,6 +103,5 @@ def erase_owner_addresses(owner: User) -> None:
     addresses = DigitalAddress.objects.filter(owner=owner)
     for address_id in addresses.filter(status=AddressStatus.PENDING).values_list("pk", flat=True):
         release_address(address_id)
-    addresses.update(
-        owner=None, label="", description="", contact_name="", updated_at=timezone.now()
-    )
+    # updated_at stays: one shared timestamp would reveal which pins had the same owner.
+    addresses.update(owner=None, label="", description="", contact_name="")

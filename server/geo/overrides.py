@@ -55,14 +55,7 @@ OVERRIDES = (
         country_code="PS",
         zone="Asia/Jerusalem",
         area=load_zone_geometry("Asia/Hebron"),
-        reason="Asia/Jerusalem overlaps Asia/Hebron, and the library returns the former.",
-    ),
-    Override(
-        name="Abkhazia and South Ossetia",
-        country_code="GE",
-        zone="Europe/Moscow",
-        area=load_zone_geometry("Asia/Tbilisi"),
-        reason="Europe/Moscow overlaps Asia/Tbilisi, and the library returns the former.",
+        reason="Asia/Jerusalem overlaps Asia/Hebron, and the library mostly returns the former.",
     ),
     Override(
         name="Kosovo",
@@ -118,7 +111,7 @@ OVERRIDES = (
         country_code="CR",
         zone=OPEN_SEA,
         area=build_box(west=-87.26, south=5.33, east=-86.86, north=5.73),
-        reason="The boundary data omits it from America/Costa_Rica.",
+        reason="America/Costa_Rica includes the island but none of its waters.",
     ),
     Override(
         name="Palmyra Atoll",

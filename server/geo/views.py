@@ -20,9 +20,8 @@ class ReverseGeocodeView(PublicAPIView):
     )
     def post(self, request: Request) -> Response:
         """Resolve a pin to its country."""
-        pin = PinSerializer(data=request.data)
-        pin.is_valid(raise_exception=True)
-        return Response(CountrySerializer(resolve_country(**pin.validated_data)).data)
+        country = resolve_country(**PinSerializer.validate_request(request))
+        return Response(CountrySerializer(country).data)
 
 
 class RouteView(PublicAPIView):
