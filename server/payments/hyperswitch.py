@@ -15,6 +15,9 @@ from payments.gateway import (
     RefundStatus,
 )
 
+# Shared because loading the certificates costs more than a request.
+SSL_CONTEXT = httpx.create_ssl_context()
+
 # Any other status, known or added later, needs review.
 CHARGE_STATUSES = {
     "succeeded": ChargeStatus.SUCCEEDED,
@@ -135,6 +138,7 @@ class HyperswitchGateway:
                 json=body,
                 headers={"api-key": self.api_key},
                 timeout=self.timeout_s,
+                verify=SSL_CONTEXT,
             )
             response_body = response.json()
         except (httpx.HTTPError, ValueError) as error:

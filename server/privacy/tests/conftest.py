@@ -1,0 +1,3 @@
+from payments.tests.conftest import gateway
+
+__all__ = ["gateway"]
