@@ -56,13 +56,14 @@ DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
 # Redis
 
 REDIS_URL = require_variable("REDIS_URL")
+REDIS_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S}
 RATE_LIMIT_STORAGE_URL = REDIS_URL
 
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": {"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S},
+        "OPTIONS": REDIS_OPTIONS,
     },
 }
 
@@ -70,7 +71,7 @@ CHANNEL_LAYERS = {
     "default": {
         # RedisChannelLayer drops idle WebSockets with redis-py 8; the pub/sub layer does not.
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": REDIS_TIMEOUT_S}]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_OPTIONS}]},
     },
 }
 

@@ -1,5 +1,6 @@
 from django.contrib import admin
 from django.urls import include, path
+from django.views.generic import RedirectView
 
 urlpatterns = [
     path("", include("payments.urls")),
@@ -8,6 +9,7 @@ urlpatterns = [
     path("", include("sharing.urls")),
     path("", include("accounts.urls")),
     path("", include("privacy.urls")),
+    path("admin", RedirectView.as_view(pattern_name="admin:index")),
     path("admin/", admin.site.urls),
 ]
 
