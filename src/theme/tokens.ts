@@ -48,7 +48,12 @@ export const typography = {
   notice: {fontFamily: fonts.medium, fontSize: 14, lineHeight: 20},
   secondary: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 20},
   caption: {fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16},
-  code: {fontFamily: fonts.mono, fontSize: 17, lineHeight: 24},
+  code: {
+    fontFamily: fonts.mono,
+    fontSize: 17,
+    lineHeight: 24,
+    letterSpacing: 1,
+  },
   coordinates: {fontFamily: fonts.mono, fontSize: 14, lineHeight: 20},
 } as const;
 

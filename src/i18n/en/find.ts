@@ -1,0 +1,60 @@
+export const find = {
+  home: {
+    draftTitle: 'Finish your address',
+    submittedTitle: 'Check your purchase',
+    resume: 'Resume',
+    check: 'Check',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardBody: 'The pin and the details you entered will be removed.',
+  },
+  search: {
+    placeholder: 'Search a code, like KE7H3Q',
+    inputLabel: 'Address code',
+    clearInput: 'Clear search',
+    didYouMean: 'Did you mean',
+    suggestionLabel: 'Did you mean {{characters}}',
+    recent: 'Recent searches',
+    clearRecent: 'Clear',
+    fillRecent: 'Edit {{characters}}',
+    emptyTitle: 'Find any place by its code',
+    emptyBody:
+      'Type the code, or paste the message or link that you were sent.',
+    paste: 'Paste',
+    errors: {
+      empty: 'Enter a code, like KE7H3Q.',
+      tooLong: 'That text is too long. Paste just the code or its link.',
+      ambiguous: 'That text has more than one code. Choose the one you want.',
+      characters: 'Codes use only the letters A to Z and numbers.',
+      prefix: 'Codes start with two country letters, like KE.',
+      length: 'Codes have 6, 7, 9 or 11 characters, like KE7H3Q.',
+      lookAlike: 'Codes never use I, L, O or U after the country letters.',
+    },
+  },
+  searchResult: {
+    searching: 'Searching…',
+    distance: '{{distance}} away',
+    notFoundTitle: 'No address with this code',
+    notFoundBody: 'Check each character with the person who sent it.',
+    invalidTitle: 'This link has no valid code',
+    failedTitle: 'We couldn’t search',
+    editSearch: 'Edit search',
+    queryLabel: 'Change code {{characters}}',
+  },
+  navigate: {
+    destination: 'To',
+    openMaps: 'Open in maps app',
+    openMapsFailed: 'No maps app or browser could open this place.',
+    locating: 'Finding your location…',
+    routing: 'Finding a route…',
+    straightLine: 'in a straight line',
+    offRoad: 'The last {{distance}} has no mapped road.',
+    noRoute: 'No route on our map. Your maps app may know one.',
+    failures: {
+      denied:
+        'Location is off, so we can’t draw a route. Your maps app still can.',
+      unavailable:
+        'We couldn’t find your location. Your maps app can still take you there.',
+    },
+  },
+} as const;
