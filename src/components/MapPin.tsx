@@ -5,6 +5,10 @@ import Svg, {Path} from 'react-native-svg';
 import type {MapPinAppearance} from '@/services';
 import {colors, radii, spacing, typography} from '@/theme';
 
+export const PIN_PATH =
+  'M22 2C11 2 3 10.3 3 20.6 3 34 22 53 22 53s19-19 19-32.4C41 10.3 33 2 22 2z';
+export const HOUSE_PATH = 'M22 11.5l-9 7.5v9.5h6.2v-6h5.6v6H31V19z';
+
 interface MapPinProps extends MapPinAppearance {
   isSmall?: boolean;
 }
@@ -23,16 +27,13 @@ export function MapPin({isMuted, hint, isSmall}: MapPinProps): ReactElement {
       )}
       <Svg width={44 * scale} height={55 * scale} viewBox="0 0 44 55">
         <Path
-          d="M22 2C11 2 3 10.3 3 20.6 3 34 22 53 22 53s19-19 19-32.4C41 10.3 33 2 22 2z"
+          d={PIN_PATH}
           fill={isMuted ? colors.textSecondary : colors.primary}
           stroke={colors.surface}
           strokeWidth={2.5}
           strokeLinejoin="round"
         />
-        <Path
-          d="M22 11.5l-9 7.5v9.5h6.2v-6h5.6v6H31V19z"
-          fill={colors.surface}
-        />
+        <Path d={HOUSE_PATH} fill={colors.surface} />
       </Svg>
     </View>
   );

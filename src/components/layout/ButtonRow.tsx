@@ -1,0 +1,20 @@
+import {Children, type PropsWithChildren, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '@/theme';
+
+/** Gives each child an equal share of the width. */
+export function ButtonRow({children}: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child => (
+        <View style={styles.cell}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.sm},
+  cell: {flex: 1},
+});

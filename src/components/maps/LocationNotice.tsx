@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Notice} from '@/components/Notice';
+import type {UserLocation} from '@/hooks/useUserLocation';
+import type {LocationFailure} from '@/services';
+
+interface LocationNoticeProps {
+  location: UserLocation;
+  /** What each failure means on the current screen. */
+  messages: Record<LocationFailure, string>;
+}
+
+/** Explains a location failure and offers its remedy. */
+export function LocationNotice({
+  location: {failure, openSettings, requestFix},
+  messages,
+}: LocationNoticeProps): ReactElement | null {
+  const {t} = useTranslation();
+  if (!failure) {
+    return null;
+  }
+  const actions = {
+    denied: {label: t('location.turnOn'), onPress: openSettings},
+    unavailable: {label: t('actions.retry'), onPress: requestFix},
+  };
+  return (
+    <Notice
+      isFloating
+      tone="warning"
+      icon="locateOff"
+      message={messages[failure]}
+      action={actions[failure]}
+    />
+  );
+}

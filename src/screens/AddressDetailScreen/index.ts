@@ -1,0 +1,1 @@
+export {AddressDetailScreen} from './AddressDetailScreen';

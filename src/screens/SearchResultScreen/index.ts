@@ -1,0 +1,1 @@
+export {SearchResultScreen} from './SearchResultScreen';
