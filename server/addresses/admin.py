@@ -1,10 +1,16 @@
+from typing import cast
+
 from django.contrib import admin
+from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
 from django.forms import ModelForm
 from django.http import HttpRequest
 
+from accounts.models import User
+from addresses.errors import AddressNotFoundError
 from addresses.large_table_admin import LargeTableAdmin
 from addresses.models import EDITABLE_FIELDS, DigitalAddress
+from addresses.services import update_address_details
 from common.text import normalize_identifier
 
 READ_ONLY_FIELDS = (
@@ -72,4 +78,9 @@ class DigitalAddressAdmin(LargeTableAdmin):
         form: ModelForm[DigitalAddress],
         change: bool,
     ) -> None:
-        obj.save(update_fields=[*form.changed_data, "updated_at"])
+        details = {name: form.cleaned_data[name] for name in form.changed_data}
+        try:
+            update_address_details(owner=cast(User, obj.owner), code=obj.code, details=details)
+        except AddressNotFoundError as error:
+            # The address was erased or released after has_change_permission ran.
+            raise PermissionDenied from error

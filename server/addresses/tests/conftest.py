@@ -1,5 +1,6 @@
 import pytest
 
+from accounts.tests.factories import UserFactory
 from addresses.models import AddressStatus
 from addresses.tests.factories import DigitalAddressFactory
 
@@ -18,3 +19,9 @@ def address(user):
 @pytest.fixture
 def pending_address(user):
     return DigitalAddressFactory(code="KE9P2D", owner=user, status=AddressStatus.PENDING)
+
+
+@pytest.fixture
+def operator_client(client, db):
+    client.force_login(UserFactory(is_staff=True, is_superuser=True))
+    return client

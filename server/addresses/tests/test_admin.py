@@ -1,7 +1,5 @@
-import pytest
 from django.urls import reverse
 
-from accounts.tests.factories import UserFactory
 from addresses.large_table_admin import CappedPaginator
 from addresses.models import EDITABLE_FIELDS, DigitalAddress
 from addresses.services import erase_owner_addresses
@@ -9,12 +7,6 @@ from addresses.tests.factories import NAIROBI, DigitalAddressFactory
 
 LIST_URL = reverse("admin:addresses_digitaladdress_changelist")
 FORM_DATA = {"label": "Shop", "place_type": "business"}
-
-
-@pytest.fixture
-def operator_client(client, db):
-    client.force_login(UserFactory(is_staff=True, is_superuser=True))
-    return client
 
 
 def build_url(action, *args):

@@ -7,6 +7,7 @@ from unittest.mock import Mock
 
 import pytest
 from django.db import IntegrityError, connection, transaction
+from django.urls import reverse
 
 from addresses import services
 from addresses.errors import AddressNotFoundError
@@ -117,6 +118,14 @@ def test_edit_during_erasure_leaves_no_text(activate, edit, erase):
     with pytest.raises(AddressNotFoundError):
         run_overlapping(erase, edit)
 
+    assert get_active_address().label == ""
+
+
+def test_admin_edit_during_erasure_leaves_no_text(activate, erase, operator_client):
+    url = reverse("admin:addresses_digitaladdress_change", args=[activate().pk])
+    submit_form = partial(operator_client.post, url, {"label": "Shop", "place_type": "home"})
+
+    assert run_overlapping(erase, submit_form).status_code == 403
     assert get_active_address().label == ""
 
 

@@ -194,6 +194,7 @@ h1 {
   gap: 8px;
   margin: 12vh 0 12px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .notice svg {

@@ -10,7 +10,7 @@
   <meta property="og:url" content="{{ share_url }}">
   <meta property="og:image" content="{{ plate_url }}">
   <meta property="og:image:alt" content="Address plate for {{ address.code }}">
-  <meta name="twitter:card" content="summary_large_image">
+  <meta name="twitter:card" content="summary">
 {% endblock %}
 
 {% block content %}
