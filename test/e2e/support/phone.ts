@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 import {API_URL} from './stack';
 import {
@@ -11,6 +11,10 @@ import type {Coordinates} from '../../../src/domain/coordinates';
 /** Drives the simulated device through `window.preview`. */
 export class Phone {
   constructor(private readonly page: Page) {}
+
+  get pin() {
+    return this.page.getByRole('img', {name: 'Pin', exact: true});
+  }
 
   /**
    * Cold-starts the app at `path`. Storage and controls survive from the previous
@@ -42,8 +46,12 @@ export class Phone {
     await this.page.waitForFunction(() => window.preview.isMapIdle());
   }
 
-  getMapRegion() {
-    return this.page.evaluate(() => window.preview.getMapRegion());
+  async expectMapCenter({lat, lng}: Coordinates) {
+    await expect
+      .poll(() =>
+        this.page.evaluate(() => window.preview.getMapRegion().center),
+      )
+      .toEqual({lat: expect.closeTo(lat, 5), lng: expect.closeTo(lng, 5)});
   }
 
   async moveCamera(center: Coordinates, zoom: number) {
@@ -71,7 +79,7 @@ export class Phone {
   /** The pin and `position` must both be in view. */
   async dragPin(position: Coordinates) {
     const target = await this.projectPosition(position);
-    const box = await this.page.getByRole('img', {name: 'Pin'}).boundingBox();
+    const box = await this.pin.boundingBox();
     // The pointer holds the pin this far above its tip.
     const gripOffset = 30;
     await this.page.mouse.move(
@@ -85,6 +93,23 @@ export class Phone {
 
   readClipboard() {
     return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  writeClipboard(text: string) {
+    return this.page.evaluate(
+      value => navigator.clipboard.writeText(value),
+      text,
+    );
+  }
+
+  /** The share sheet must be open. */
+  readSharedText() {
+    const sheet = this.page.getByRole('dialog', {name: 'Share sheet'});
+    return sheet.getByRole('paragraph').innerText();
+  }
+
+  readStorage() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
   }
 
   /** Returns a list that collects `METHOD /path` for each later request to the registry. */
