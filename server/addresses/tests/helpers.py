@@ -1,3 +1,5 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from decimal import Decimal
@@ -6,8 +8,15 @@ import pytest
 from django.db import IntegrityError, connection, transaction
 
 from addresses.models import DigitalAddress
+from common.tests.concurrency import run_concurrently
 
 TABLE = DigitalAddress._meta.db_table
+BLOCK_TIMEOUT_S = 20
+IS_BLOCKING_SQL = """
+    SELECT EXISTS (
+        SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
+    )
+"""
 
 # Each change to KE7H3Q or KE9P2D satisfies every check constraint, so only a guard can refuse it.
 FIXED_COLUMN_CHANGES = {
@@ -46,3 +55,21 @@ def expect_refusal(error_class=IntegrityError, match="permanent"):
     """Assert that the block raises; by default, that a permanence trigger does."""
     with pytest.raises(error_class, match=match), transaction.atomic():
         yield
+
+
+def wait_until_blocking():
+    deadline = time.monotonic() + BLOCK_TIMEOUT_S
+    with connection.cursor() as cursor:
+        while not cursor.execute(IS_BLOCKING_SQL).fetchone()[0]:
+            assert time.monotonic() < deadline, "The second write did not wait for the first"
+            time.sleep(0.005)
+
+
+def run_overlapping(first_write, second_write):
+    """Commit `first_write` once `second_write` waits on it; return the latter's result."""
+    with ThreadPoolExecutor(1) as executor:
+        with transaction.atomic():
+            first_write()
+            future = executor.submit(run_concurrently, second_write)
+            wait_until_blocking()
+        return future.result()[0]

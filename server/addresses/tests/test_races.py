@@ -1,47 +1,19 @@
 """Each test forces one interleaving: the second write waits on the uncommitted first one."""
 
-import time
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from unittest.mock import Mock
 
 import pytest
-from django.db import IntegrityError, connection, transaction
+from django.db import IntegrityError
 from django.urls import reverse
 
 from addresses import services
 from addresses.errors import AddressNotFoundError
 from addresses.models import AddressStatus, DigitalAddress
 from addresses.tests.factories import NAIROBI
-from addresses.tests.helpers import read_rows
-from common.tests.concurrency import run_concurrently
+from addresses.tests.helpers import read_rows, run_overlapping
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-BLOCK_TIMEOUT_S = 20
-IS_BLOCKING_SQL = """
-    SELECT EXISTS (
-        SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
-    )
-"""
-
-
-def wait_until_blocking():
-    deadline = time.monotonic() + BLOCK_TIMEOUT_S
-    with connection.cursor() as cursor:
-        while not cursor.execute(IS_BLOCKING_SQL).fetchone()[0]:
-            assert time.monotonic() < deadline, "The second write did not wait for the first"
-            time.sleep(0.005)
-
-
-def run_overlapping(first_write, second_write):
-    """Commit `first_write` once `second_write` waits on it; return the latter's result."""
-    with ThreadPoolExecutor(1) as executor:
-        with transaction.atomic():
-            first_write()
-            future = executor.submit(run_concurrently, second_write)
-            wait_until_blocking()
-        return future.result()[0]
 
 
 @pytest.fixture
