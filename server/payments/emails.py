@@ -80,5 +80,4 @@ def _build_receipt_rows(payment: Payment) -> dict[str, str]:
         rows["Amount"] = payment.formatted_amount
     created_at = payment.created_at
     rows["Date"] = f"{created_at.day} {created_at:%B %Y, %H:%M} UTC"
-    rows["Reference"] = payment.reference
     return rows

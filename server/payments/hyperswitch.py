@@ -1,5 +1,6 @@
 """PaymentGateway over version 1 of the Hyperswitch API."""
 
+import logging
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -14,6 +15,8 @@ from payments.gateway import (
     PaymentGateway,
     RefundStatus,
 )
+
+logger = logging.getLogger(__name__)
 
 # Shared because loading the certificates costs more than a request.
 SSL_CONTEXT = httpx.create_ssl_context()
@@ -47,8 +50,9 @@ CHARGE_NOT_CANCELLABLE = "IR_16"
 INVALID_WALLET_TOKEN = "IR_24"  # noqa: S105 (an error code)
 NO_ELIGIBLE_PROCESSOR = "IR_39"
 
+CONFIGURATION_ERRORS = {INVALID_API_KEY, NO_ELIGIBLE_PROCESSOR}
 # The gateway returns these before it contacts a processor, so no money has moved.
-CHARGE_REJECTIONS = {BLOCKED_CARD, INVALID_API_KEY, INVALID_WALLET_TOKEN, NO_ELIGIBLE_PROCESSOR}
+CHARGE_REJECTIONS = {BLOCKED_CARD, INVALID_WALLET_TOKEN, *CONFIGURATION_ERRORS}
 
 
 @dataclass(frozen=True)
@@ -96,6 +100,8 @@ class HyperswitchGateway:
         response = self._send_request("POST", "/payments", body)
         if response.error_code == DUPLICATE_ID:
             return self.retrieve_charge(charge_id)
+        if response.error_code in CONFIGURATION_ERRORS:
+            logger.error("The gateway's configuration rejects charges: %s", response.error_code)
         if response.error_code in CHARGE_REJECTIONS:
             return Charge(ChargeStatus.FAILED, gateway_status=response.error_code)
         return _parse_charge(response, charge_id)

@@ -1,8 +1,9 @@
 import uuid
+from functools import cached_property
 
 from django.conf import settings
 from django.db import models
-from django.db.models import Q
+from django.db.models import Count, Q
 from django.utils import timezone
 
 from addresses.codes import ALPHABET, SUFFIX_LENGTHS
@@ -63,6 +64,11 @@ class VoucherBatch(models.Model):
 
     def __str__(self) -> str:
         return f"Batch {self.pk} for {self.agent_name}"
+
+    @cached_property
+    def status_counts(self) -> dict[str, int]:
+        counts = self.vouchers.values_list("status").annotate(Count("status"))
+        return dict.fromkeys(VoucherStatus.values, 0) | dict(counts)
 
 
 class VoucherStatus(models.TextChoices):

@@ -67,4 +67,5 @@ def _tolerate_gateway_outage(payment: Payment) -> Iterator[None]:
     try:
         yield
     except GatewayUnavailableError as error:
-        logger.warning("Payment %s stays unsettled: %s", payment.reference, error)
+        # The log formatter redacts exception arguments; this message holds no sensitive data.
+        logger.warning("Payment %s stays unsettled: %s", payment.reference, str(error))

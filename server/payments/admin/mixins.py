@@ -3,7 +3,8 @@
 from typing import Any
 
 from django.contrib import admin
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.utils.text import capfirst
 
 
 class NoAddMixin(admin.ModelAdmin[Any]):
@@ -21,3 +22,7 @@ class NoEditMixin(admin.ModelAdmin[Any]):
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return obj is None and super().has_change_permission(request)
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> HttpResponse:
+        """Replace the default title, "Select ... to change"."""
+        return super().changelist_view(request, {"title": capfirst(self.opts.verbose_name_plural)})

@@ -27,18 +27,9 @@ class ReviewFilter(admin.SimpleListFilter):
 
 @admin.register(Payment)
 class PaymentAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
-    list_display = (
-        "created_at",
-        "get_amount",
-        "method",
-        "class_purchased",
-        "status",
-        "review_reason",
-        "address",
-        "get_buyer_email",
-    )
+    list_display = ("created_at", "get_amount", "method", "status", "review_reason", "address")
     list_filter = (ReviewFilter, "status")
-    list_select_related = ()
+    list_select_related = ("address",)
     ordering = ("-created_at", "-id")
     search_fields = ("id",)  # Enables the search box; get_search_results builds the query.
     search_help_text = "A receipt's reference, a complete address code or the buyer's e-mail."
@@ -72,9 +63,6 @@ class PaymentAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
         ),
     )
 
-    def get_queryset(self, request: HttpRequest) -> QuerySet[Payment]:
-        return super().get_queryset(request).prefetch_related("user", "address")
-
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Payment], search_term: str
     ) -> tuple[QuerySet[Payment], bool]:
@@ -91,7 +79,7 @@ class PaymentAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
 
     @admin.display(description="Amount")
     def get_amount(self, payment: Payment) -> str:
-        return payment.formatted_amount
+        return payment.formatted_amount.replace(" ", "\N{NO-BREAK SPACE}")
 
     @admin.display(description="Buyer")
     def get_buyer_email(self, payment: Payment) -> str:

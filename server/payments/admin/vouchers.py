@@ -2,8 +2,7 @@ from typing import Any
 
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
-from django.db.models import Count, OuterRef, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404, redirect
 from django.template.response import TemplateResponse
@@ -27,26 +26,15 @@ BATCH_FIELDS = (
 )
 
 
-def _build_count_subquery(status: VoucherStatus) -> Coalesce:
-    """Unlike a join, a subquery is evaluated only for the batches on the current page."""
-    vouchers = Voucher.objects.filter(batch=OuterRef("pk"), status=status).values("batch")
-    return Coalesce(Subquery(vouchers.annotate(count=Count("*")).values("count")), 0)
-
-
 @admin.register(VoucherBatch)
 class VoucherBatchAdmin(NoEditMixin, NoDeleteMixin, LargeTableAdmin):
     list_display = ("id", *BATCH_FIELDS, "format_download_link")
     list_display_links = ("id", "agent_name")
-    list_filter = ("address_class",)
     list_per_page = 25
     ordering = ("-id",)
     search_fields = ("agent_name",)
     search_help_text = "Part of an agent's name."
     actions = None
-
-    def get_queryset(self, request: HttpRequest) -> QuerySet[VoucherBatch]:
-        counts = {f"{status}_count": _build_count_subquery(status) for status in VoucherStatus}
-        return VoucherBatch.objects.annotate(**counts)
 
     def get_form(
         self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
@@ -94,7 +82,7 @@ class VoucherBatchAdmin(NoEditMixin, NoDeleteMixin, LargeTableAdmin):
     def void_batch(self, request: HttpRequest, batch_id: int) -> HttpResponse:
         if not self.has_change_permission(request):
             raise PermissionDenied
-        batch = get_object_or_404(self.get_queryset(request), pk=batch_id)
+        batch = get_object_or_404(VoucherBatch, pk=batch_id)
         if request.method != "POST":
             context = {
                 **self.admin_site.each_context(request),
@@ -109,16 +97,16 @@ class VoucherBatchAdmin(NoEditMixin, NoDeleteMixin, LargeTableAdmin):
         return redirect("admin:payments_voucherbatch_change", batch.pk)
 
     @admin.display(description="Unused")
-    def get_unused_count(self, batch: Any) -> str:
-        return f"{batch.unused_count:,}"
+    def get_unused_count(self, batch: VoucherBatch) -> str:
+        return f"{batch.status_counts[VoucherStatus.UNUSED]:,}"
 
     @admin.display(description="Redeemed")
-    def get_redeemed_count(self, batch: Any) -> str:
-        return f"{batch.redeemed_count:,}"
+    def get_redeemed_count(self, batch: VoucherBatch) -> str:
+        return f"{batch.status_counts[VoucherStatus.REDEEMED]:,}"
 
     @admin.display(description="Void")
-    def get_void_count(self, batch: Any) -> str:
-        return f"{batch.void_count:,}"
+    def get_void_count(self, batch: VoucherBatch) -> str:
+        return f"{batch.status_counts[VoucherStatus.VOID]:,}"
 
     @admin.display(description="Codes")
     def format_download_link(self, batch: VoucherBatch) -> str:
@@ -128,7 +116,7 @@ class VoucherBatchAdmin(NoEditMixin, NoDeleteMixin, LargeTableAdmin):
 
 @admin.register(Voucher)
 class VoucherAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
-    list_display = ("__str__", "address_class", "status", "batch", "redeemed_at")
+    list_display = ("__str__", "address_class", "status", "batch")
     list_filter = ("status",)
     list_select_related = ("batch",)
     ordering = ("-id",)

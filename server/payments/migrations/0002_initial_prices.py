@@ -1,6 +1,6 @@
-from django.apps.registry import Apps
 from django.db import migrations
 from django.db.backends.base.schema import BaseDatabaseSchemaEditor
+from django.db.migrations.state import StateApps
 
 # Minor units.
 INITIAL_PRICES = {
@@ -11,14 +11,14 @@ INITIAL_PRICES = {
 }
 
 
-def create_plans(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
+def create_plans(apps: StateApps, schema_editor: BaseDatabaseSchemaEditor) -> None:
     for address_class, prices in INITIAL_PRICES.items():
         plan = apps.get_model("payments", "ClassPlan").objects.create(address_class=address_class)
         for currency, amount_minor in prices.items():
             plan.prices.create(currency=currency, amount_minor=amount_minor)
 
 
-def delete_plans(apps: Apps, schema_editor: BaseDatabaseSchemaEditor) -> None:
+def delete_plans(apps: StateApps, schema_editor: BaseDatabaseSchemaEditor) -> None:
     apps.get_model("payments", "ClassPlan").objects.all().delete()
 
 

@@ -35,7 +35,7 @@ def test_batch_list_counts_vouchers_by_status(operator_client):
 
     [row] = operator_client.get(BATCHES_URL).context["cl"].result_list
 
-    assert (row.unused_count, row.redeemed_count, row.void_count) == (2, 1, 0)
+    assert row.status_counts == {"unused": 2, "redeemed": 1, "void": 0}
 
 
 def test_download_is_a_spreadsheet_safe_csv(operator_client):

@@ -95,6 +95,14 @@ def test_rejection_before_the_processor_is_a_failure(gateway, status, code):
     assert create_charge().status is ChargeStatus.FAILED
 
 
+def test_invalid_api_key_is_logged_for_the_operator(gateway, caplog):
+    gateway.response_override = build_error_response(401, "IR_01")
+
+    create_charge()
+
+    assert "IR_01" in caplog.text
+
+
 @pytest.mark.parametrize(
     "response",
     [

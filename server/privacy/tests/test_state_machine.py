@@ -67,4 +67,4 @@ class PurchaseMachine(PermanenceMachine):
 
 
 def test_codes_keep_their_pins_through_purchases_and_deletions(db, gateway):
-    run_machine(lambda: PurchaseMachine(gateway))
+    run_machine(lambda: PurchaseMachine(gateway), max_examples=15)

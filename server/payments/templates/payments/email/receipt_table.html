@@ -4,8 +4,10 @@
   <tr>
     <th scope="row" align="left" valign="top" style="padding:10px 16px 10px 0;border-top:1px solid #EEF0F3;
       color:#667085;font-weight:400">{{ name }}</th>
-    <td align="right" style="padding:10px 0;border-top:1px solid #EEF0F3;color:#14181F;
-      overflow-wrap:anywhere">{{ value }}</td>
+    <td align="right" style="padding:10px 0;border-top:1px solid #EEF0F3;color:#14181F">{{ value }}</td>
   </tr>
   {% endfor %}
 </table>
+<p style="margin:0;padding:10px 0;border-top:1px solid #EEF0F3;color:#667085;font-size:12px;line-height:18px">
+  Reference {{ payment.reference }}
+</p>

@@ -4,7 +4,7 @@
   {% if perms.payments.add_voucherbatch %}
     <li><a href="{% url 'admin:payments_voucherbatch_download' original.pk %}">Download CSV</a></li>
   {% endif %}
-  {% if perms.payments.change_voucherbatch and original.unused_count %}
+  {% if perms.payments.change_voucherbatch and original.status_counts.unused %}
     <li><a href="{% url 'admin:payments_voucherbatch_void' original.pk %}">Void unused vouchers</a></li>
   {% endif %}
   {{ block.super }}

@@ -14,8 +14,8 @@
 
 {% block content %}
 <p>
-  <strong>{{ batch }}</strong> has {{ batch.unused_count|floatformat:"0g" }} unused
-  Class {{ batch.address_class }} voucher{{ batch.unused_count|pluralize }}.
+  <strong>{{ batch }}</strong> has {{ batch.status_counts.unused|floatformat:"0g" }} unused
+  Class {{ batch.address_class }} voucher{{ batch.status_counts.unused|pluralize }}.
 </p>
 <p>A void voucher never works again, even if the agent has sold it. Addresses already bought are not affected.</p>
 <form method="post">
