@@ -4,8 +4,10 @@ from functools import cached_property
 from typing import Any, cast
 
 from django.contrib import admin
+from django.contrib.admin.views.main import ORDER_VAR, ChangeList
 from django.core.paginator import Paginator
 from django.db.models import QuerySet
+from django.http import HttpRequest
 
 
 class CappedPaginator(Paginator[Any]):
@@ -19,6 +21,14 @@ class CappedPaginator(Paginator[Any]):
         return rows.order_by().values("pk")[: self.max_count].count()
 
 
+class FixedOrderChangeList(ChangeList):
+    """Ignores the sort parameter of the URL. `sortable_by` only hides the links to it."""
+
+    def get_ordering(self, request: HttpRequest, queryset: QuerySet[Any]) -> list[Any]:
+        self.params.pop(ORDER_VAR, None)
+        return super().get_ordering(request, queryset)
+
+
 class LargeTableAdmin(admin.ModelAdmin[Any]):
     """A subclass supplies an indexed `ordering` and an indexed search."""
 
@@ -27,3 +37,6 @@ class LargeTableAdmin(admin.ModelAdmin[Any]):
     show_facets = admin.ShowFacets.NEVER
     sortable_by = ()
     change_list_template = "admin/large_table_change_list.html"
+
+    def get_changelist(self, request: HttpRequest, **kwargs: Any) -> type[ChangeList]:
+        return FixedOrderChangeList

@@ -52,4 +52,4 @@ def get_currency(country_code: str) -> str:
     currencies = get_territory_currencies(country_code)
     # An ISO 4217 code starts with the code of the country that issues it.
     national_currencies = [code for code in currencies if code.startswith(country_code)]
-    return (national_currencies or currencies or [FALLBACK_CURRENCY])[-1]
+    return (national_currencies or currencies or [FALLBACK_CURRENCY])[0]

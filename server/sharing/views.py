@@ -1,6 +1,8 @@
+import logging
 from datetime import timedelta
 from typing import Any
 
+from django.db import OperationalError
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect, render
 from django.utils.cache import patch_cache_control
@@ -16,6 +18,8 @@ from common.errors import ApplicationError, RateLimitError
 from common.rate_limits import enforce_client_rate_limit
 from sharing.links import build_app_url, build_maps_url, build_plate_url, build_share_url
 from sharing.plates import NAVY, build_qr_code, load_plate
+
+logger = logging.getLogger(__name__)
 
 PLATE_MAX_AGE = timedelta(days=30)
 ERROR_TEMPLATES: dict[type[ApplicationError], str] = {
@@ -43,6 +47,9 @@ class GuestLookupView(View):
             response = render(request, ERROR_TEMPLATES[type(error)], context, status=error.status)
             for name, value in error.headers.items():
                 response[name] = value
+        except OperationalError:
+            logger.exception("Database operation failed")
+            response = render(request, "sharing/unavailable.html", status=503)
         # A label can be edited or erased, and an unknown code can become active.
         response.setdefault("Cache-Control", "private, no-cache")
         response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY

@@ -74,3 +74,9 @@ def test_list_stops_counting_at_the_cap_and_says_so(operator_client, monkeypatch
     DigitalAddressFactory.create_batch(3)
 
     assert "The list stops at 2 entries" in operator_client.get(LIST_URL).text
+
+
+def test_list_stays_newest_first_whatever_the_url_asks(operator_client, address, pending_address):
+    response = operator_client.get(LIST_URL, {"o": "0"})
+
+    assert list(response.context["cl"].result_list) == [pending_address, address]

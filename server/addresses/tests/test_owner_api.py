@@ -111,6 +111,11 @@ def test_edit_names_the_invalid_field(user_client, address, name, value):
     assert (error["code"], list(error["fields"])) == ("validation_error", [name])
 
 
+@pytest.mark.parametrize("body", ["null", "5", '["lat"]'])
+def test_edit_body_must_be_an_object(user_client, address, body):
+    assert user_client.patch(URL, body, content_type="application/json").status_code == 400
+
+
 def test_edit_requires_a_login(api_client, address):
     assert api_client.patch(URL, {"label": "Shop"}).status_code == 401
 

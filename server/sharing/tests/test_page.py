@@ -1,9 +1,11 @@
 import re
 from html import unescape
 from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
 from django.contrib.staticfiles import finders
+from django.db import OperationalError
 
 from addresses.models import AddressStatus
 from addresses.services import erase_owner_addresses
@@ -148,3 +150,11 @@ def test_shares_the_rate_limit_of_the_api(client, settings, url):
     assert response.status_code == 429
     assert "Too many searches" in response.text
     assert int(response["Retry-After"]) > 0
+
+
+def test_database_outage_gets_a_page(client, monkeypatch):
+    monkeypatch.setattr("sharing.views.get_public_address", Mock(side_effect=OperationalError))
+
+    response = client.get(URL)
+
+    assert (response.status_code, list_links(response)) == (503, [URL])
