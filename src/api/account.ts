@@ -1,9 +1,11 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
+import {useRef} from 'react';
 
 import {endSessionAtom} from '@/atoms/session';
 import {useServices} from '@/services';
 
+import {ConnectionError, hasErrorCode} from './ApiError';
 import {useSendRequest} from './ApiProvider';
 import type {AuthSession} from './generated/schema';
 
@@ -93,14 +95,36 @@ export function useSignOut(): () => void {
   };
 }
 
-export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
+/**
+ * Resolves "unconfirmed" when a retry after a lost reply finds the token
+ * revoked: the first request has probably deleted the account.
+ */
+export function useDeleteAccount(): UseMutationResult<
+  'deleted' | 'unconfirmed',
+  Error,
+  void
+> {
   const sendRequest = useSendRequest();
   const endSession = useSetAtom(endSessionAtom);
+  const isReplyLost = useRef(false);
   return useMutation({
-    mutationFn: () =>
-      sendRequest((client, options) =>
-        client.POST('/account/deletion', options),
-      ),
-    onSuccess: () => endSession(),
+    mutationFn: async () => {
+      try {
+        await sendRequest((client, options) =>
+          client.POST('/account/deletion', options),
+        );
+        return 'deleted';
+      } catch (error) {
+        if (isReplyLost.current && hasErrorCode(error, 'not_authenticated')) {
+          return 'unconfirmed';
+        }
+        isReplyLost.current ||= error instanceof ConnectionError;
+        throw error;
+      }
+    },
+    onSuccess: () => {
+      isReplyLost.current = false;
+      endSession();
+    },
   });
 }

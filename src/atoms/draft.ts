@@ -18,6 +18,7 @@ const draftSchema = v.object({
     currency: v.string(),
   }),
   addressClass: v.picklist(ADDRESS_CLASSES),
+  voucherCode: v.string(),
   /** Changes only after a failed payment, so one draft buys at most one address. */
   idempotencyKey: v.string(),
   /** True from sending the purchase until its outcome is known. */
@@ -43,6 +44,7 @@ export const saveDraftPinAtom = atom(
       description: '',
       contactName: '',
       addressClass: 'A',
+      voucherCode: '',
       idempotencyKey: createIdempotencyKey(),
       isSubmitted: false,
       ...get(draftAtom),

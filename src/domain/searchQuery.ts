@@ -48,13 +48,12 @@ function findEmbeddedCodes(words: string[]): string[] {
   ];
 }
 
-/** True for "KE7H3Q APT", whose characters also join into a longer code. */
-function isCodeFollowedByWord(words: string[]): boolean {
-  const [firstWord = '', secondWord = ''] = words.map(normalizeIdentifier);
+/** True for "KE7H3Q APT" and "see KE7H3Q", which also join into longer codes. */
+function isCodeBesideWord(words: string[]): boolean {
+  const normalizedWords = words.map(normalizeIdentifier);
   return (
-    isAddressCode(firstWord) &&
-    /\d/.test(firstWord) &&
-    /^[A-Z]{3,}$/.test(secondWord)
+    normalizedWords.some(word => isAddressCode(word) && /\d/.test(word)) &&
+    normalizedWords.some(word => /^[A-Z]{3,}$/.test(word))
   );
 }
 
@@ -85,7 +84,7 @@ export function parseSearchQuery(query: string): ParsedSearchQuery {
     .split(WORD_SEPARATORS)
     .filter(word => normalizeIdentifier(word) !== '');
   const joined = normalizeIdentifier(words.join(''));
-  if (isAddressCode(joined) && !isCodeFollowedByWord(words)) {
+  if (isAddressCode(joined) && !isCodeBesideWord(words)) {
     return {code: joined};
   }
 

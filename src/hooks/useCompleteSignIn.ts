@@ -18,6 +18,10 @@ export function useCompleteSignIn({
   const store = useStore();
 
   return session => {
+    // The user closed the screen before the reply came, and has moved on.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const isSameAccount = store.get(userAtom)?.id === session.user.id;
     store.set(startSessionAtom, session);
 

@@ -1,10 +1,10 @@
-import {useRef} from 'react';
 import type {FieldValues, Path, UseFormReturn} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 
 import {ApiError} from '@/api/ApiError';
 
 import {useErrorMessage} from './useErrorMessage';
+import {useExclusiveAction} from './useExclusiveAction';
 
 /**
  * Returns the submit handler of `form`. It ignores presses while `onValid`
@@ -17,7 +17,6 @@ export function useSubmit<Values extends FieldValues>(
   fieldsByErrorCode: Record<string, Path<Values>> = {},
 ): () => Promise<void> {
   const getErrorMessage = useErrorMessage();
-  const isRunning = useRef(false);
 
   function findField(error: unknown): Path<Values> | undefined {
     if (!(error instanceof ApiError)) {
@@ -29,11 +28,7 @@ export function useSubmit<Values extends FieldValues>(
       : fieldsByErrorCode[error.code];
   }
 
-  return async () => {
-    if (isRunning.current) {
-      return;
-    }
-    isRunning.current = true;
+  return useExclusiveAction(async () => {
     Keyboard.dismiss();
     try {
       await form.handleSubmit(values => onValid(values))();
@@ -43,8 +38,6 @@ export function useSubmit<Values extends FieldValues>(
         {message: getErrorMessage(error)},
         {shouldFocus: true},
       );
-    } finally {
-      isRunning.current = false;
     }
-  };
+  });
 }

@@ -10,6 +10,10 @@ const FIX_TIMEOUT_MS = 15000;
 /** iOS can return a cached fix from hours ago. */
 const MAX_FIX_AGE_MS = 120000;
 
+function isFresh(fix: LocationFix): boolean {
+  return Date.now() - fix.timestamp <= MAX_FIX_AGE_MS;
+}
+
 export interface UserLocation {
   fix: LocationFix | null;
   failure: LocationFailure | null;
@@ -41,7 +45,7 @@ export function useUserLocation({shouldPrompt = false} = {}): UserLocation {
     const timer = setTimeout(() => setFailure('unavailable'), FIX_TIMEOUT_MS);
     const stopWatching = location.watchPosition(
       newFix => {
-        if (Date.now() - newFix.timestamp <= MAX_FIX_AGE_MS) {
+        if (isFresh(newFix)) {
           clearTimeout(timer);
           setFix(newFix);
           setFailure(null);
@@ -64,6 +68,7 @@ export function useUserLocation({shouldPrompt = false} = {}): UserLocation {
   }, [isWatching, location, requestCount, setHasPermission]);
 
   const requestFix = useCallback(() => {
+    setFix(lastFix => (lastFix && isFresh(lastFix) ? lastFix : null));
     setFailure(null);
     setRequestCount(count => count + 1);
   }, []);

@@ -8,6 +8,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Typography} from '@/components/Typography';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
+import {useExclusiveAction} from '@/hooks/useExclusiveAction';
 import {useServices} from '@/services';
 import {colors, spacing} from '@/theme';
 
@@ -22,14 +23,15 @@ export function GoogleSignInSection({
   const {googleSignIn} = useServices();
   const getErrorMessage = useErrorMessage();
   const signIn = useGoogleSignIn();
+  const startSignIn = useExclusiveAction(async () => {
+    // `signIn.error` shows a failure.
+    const session = await signIn.mutateAsync().catch(() => null);
+    if (session) {
+      onSuccess(session);
+    }
+  });
   if (!googleSignIn.isAvailable) {
     return null;
-  }
-
-  function startSignIn(): void {
-    signIn.mutate(undefined, {
-      onSuccess: session => session && onSuccess(session),
-    });
   }
 
   return (

@@ -69,6 +69,10 @@ export const account = {
     codes_other:
       'Your {{count}} codes stay reserved and keep pointing to their pins. You can’t undo this.',
     confirm: 'Delete my data',
-    done: 'Your data has been deleted',
+    outcomes: {
+      deleted: 'Your data has been deleted',
+      unconfirmed:
+        'You’re signed out. If you can still sign in, request deletion again.',
+    },
   },
 } as const;

@@ -1,6 +1,6 @@
 import {useSetAtom} from 'jotai';
-import {type ReactElement, useEffect} from 'react';
-import {FormProvider, useForm} from 'react-hook-form';
+import type {ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {usePlans} from '@/api/lookups';
@@ -12,6 +12,7 @@ import {Footer} from '@/components/layout/Footer';
 import {Screen} from '@/components/layout/Screen';
 import {StepBar} from '@/components/layout/StepBar';
 import {pickDetails} from '@/domain/address';
+import {useDraftForm} from '@/hooks/useDraftForm';
 import {useSubmit} from '@/hooks/useSubmit';
 import type {ScreenProps} from '@/navigation/routes';
 
@@ -24,17 +25,8 @@ export function DetailsScreen({
   const {t} = useTranslation();
   const plansQuery = usePlans();
   const updateDraft = useSetAtom(updateDraftAtom);
-  const form = useForm({defaultValues: pickDetails(draft)});
+  const form = useDraftForm(pickDetails(draft));
   const submitForm = useSubmit(form, () => navigation.navigate('Payment'));
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: {values: true},
-        callback: ({values}) => updateDraft(values),
-      }),
-    [form, updateDraft],
-  );
 
   return (
     <Screen>

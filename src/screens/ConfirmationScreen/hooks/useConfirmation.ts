@@ -1,4 +1,8 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {RESET} from 'jotai/utils';
 import {useEffect, useEffectEvent, useState} from 'react';
@@ -31,6 +35,7 @@ const POLLING_DURATION_MS = 120000;
 export function useConfirmation(draft: Draft): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const showToast = useToast();
   const [idempotencyKey] = useState(draft.idempotencyKey);
   const {data: outcome, error} = usePaymentOutcome(idempotencyKey);
@@ -83,13 +88,15 @@ export function useConfirmation(draft: Draft): () => void {
     stopWaiting();
   });
   useEffect(() => {
-    const timer = setTimeout(() => handleTimeout(), POLLING_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    if (isFocused) {
+      const timer = setTimeout(() => handleTimeout(), POLLING_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isFocused]);
 
   // Back must not return to Payment while the purchase may still succeed.
   const handleBack = useEffectEvent(() => {
-    if (!navigation.isFocused()) {
+    if (!isFocused) {
       return false;
     }
     stopWaiting();

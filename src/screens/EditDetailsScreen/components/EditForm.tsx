@@ -1,8 +1,4 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import {type NavigationAction, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +18,7 @@ import {Footer} from '@/components/layout/Footer';
 import {Screen} from '@/components/layout/Screen';
 import {Typography} from '@/components/Typography';
 import {findChangedDetails, pickDetails} from '@/domain/address';
+import {useExitGuard} from '@/hooks/useExitGuard';
 import {useSignInOnExpiry} from '@/hooks/useSignInOnExpiry';
 import {useSubmit} from '@/hooks/useSubmit';
 import {useToast} from '@/hooks/useToast';
@@ -42,12 +39,12 @@ export function EditForm({address}: {address: OwnedAddress}): ReactElement {
     await signInOnExpiry(update.mutateAsync(changes));
   });
 
-  usePreventRemove(form.formState.isDirty && !update.isSuccess, ({data}) => {
+  useExitGuard(form.formState.isDirty && !update.isSuccess, action => {
     Keyboard.dismiss();
-    setExitAction(data.action);
+    setExitAction(action);
   });
 
-  // Leaves from an effect, after the render that lifts `usePreventRemove`.
+  // Leaves from an effect, after the render that lifts the exit guard.
   useEffect(() => {
     if (update.isSuccess) {
       showToast(t('editDetails.saved'));

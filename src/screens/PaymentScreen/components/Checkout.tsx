@@ -14,11 +14,13 @@ import {Footer} from '@/components/layout/Footer';
 import {Notice} from '@/components/Notice';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {selectPrice} from '@/domain/money';
+import {useExitGuard} from '@/hooks/useExitGuard';
 import type {UnsuccessfulOutcome} from '@/navigation/routes';
 import {useCheckout} from '@/screens/PaymentScreen/hooks/useCheckout';
 import {useGooglePayment} from '@/screens/PaymentScreen/hooks/useGooglePay';
 import {useVoucherForm} from '@/screens/PaymentScreen/hooks/useVoucherForm';
 import {useServices} from '@/services';
+import {spacing} from '@/theme';
 
 import {GooglePayPanel} from './GooglePayPanel';
 import {OrderSummary} from './OrderSummary';
@@ -47,14 +49,15 @@ export function Checkout({
   const {paymentSheet} = useServices();
   const isOffline = useAtomValue(isOfflineAtom);
   const [method, setMethod] = useState<Payment['method']>(
-    googlePay ? 'gpay' : 'voucher',
+    googlePay && !draft.voucherCode ? 'gpay' : 'voucher',
   );
   const price = selectPrice(plan.price, draft.country.currency);
   const checkOut = useCheckout(draft, onAttempt);
-  const voucher = useVoucherForm(checkOut);
-  const googlePayment = useGooglePayment(price, checkOut);
+  const voucher = useVoucherForm(draft, checkOut);
+  const googlePayment = useGooglePayment(googlePay, price, checkOut);
   const isBusy = voucher.form.formState.isSubmitting || googlePayment.isPending;
   const refusal = method === 'gpay' ? googlePayment.error : voucher.refusal;
+  useExitGuard(isBusy);
 
   function renderAction(): ReactElement {
     if (method === 'voucher' || isBusy) {
@@ -72,7 +75,7 @@ export function Checkout({
         configuration={googlePay}
         accessibilityLabel={t('payment.payWithGooglePay')}
         isDisabled={isOffline}
-        onPress={() => googlePayment.mutate(googlePay)}
+        onPress={googlePayment.pay}
       />
     ) : (
       <Button
@@ -100,7 +103,7 @@ export function Checkout({
         {method === 'voucher' ? (
           <VoucherField
             addressClass={draft.addressClass}
-            onSubmit={voucher.submitForm}
+            onSubmit={isOffline ? undefined : voucher.submitForm}
           />
         ) : (
           <GooglePayPanel isAvailable={googlePay !== null} price={price} />
@@ -127,5 +130,5 @@ export function Checkout({
 }
 
 const styles = StyleSheet.create({
-  permanence: {marginBottom: -16, marginTop: 'auto'},
+  permanence: {marginBottom: -spacing.lg, marginTop: 'auto'},
 });

@@ -14,7 +14,7 @@ import {spacing} from '@/theme';
 
 interface VoucherFieldProps {
   addressClass: AddressClass;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 }
 
 export function VoucherField({

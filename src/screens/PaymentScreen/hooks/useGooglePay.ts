@@ -1,13 +1,9 @@
-import {
-  skipToken,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-} from '@tanstack/react-query';
+import {skipToken, useMutation, useQuery} from '@tanstack/react-query';
 
 import type {GooglePayConfiguration} from '@/api/generated/schema';
 import type {Payment} from '@/api/purchases';
 import {formatTotalPrice, type Money} from '@/domain/money';
+import {useExclusiveAction} from '@/hooks/useExclusiveAction';
 import {useServices} from '@/services';
 
 /**
@@ -30,22 +26,34 @@ export function useUsableConfiguration(
   return isAvailable ? configuration : null;
 }
 
-/** Opens Google's sheet and passes its token to `checkOut`, unless cancelled. */
+interface GooglePayment {
+  /** Opens Google's sheet and checks out with its token, unless cancelled. */
+  pay: () => void;
+  isPending: boolean;
+  error: Error | null;
+}
+
 export function useGooglePayment(
+  configuration: GooglePayConfiguration | null,
   price: Money,
   checkOut: (payment: Payment) => Promise<void>,
-): UseMutationResult<void, Error, GooglePayConfiguration> {
+): GooglePayment {
   const {paymentSheet} = useServices();
-  return useMutation({
-    mutationFn: async configuration => {
-      const authorization = await paymentSheet.requestAuthorization({
-        configuration,
-        currency: price.currency,
-        totalPrice: formatTotalPrice(price),
-      });
+  const {mutateAsync, isPending, error} = useMutation({
+    mutationFn: async () => {
+      const authorization =
+        configuration &&
+        (await paymentSheet.requestAuthorization({
+          configuration,
+          currency: price.currency,
+          totalPrice: formatTotalPrice(price),
+        }));
       if (authorization) {
         await checkOut({method: 'gpay', ...authorization, ...price});
       }
     },
   });
+  // `error` shows a failure.
+  const pay = useExclusiveAction(() => mutateAsync().catch(() => undefined));
+  return {pay, isPending, error};
 }

@@ -1,9 +1,11 @@
 import {useState} from 'react';
-import {useForm, type UseFormReturn} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 
 import {ApiError} from '@/api/ApiError';
 import type {Payment} from '@/api/purchases';
+import type {Draft} from '@/atoms/draft';
 import {normalizeIdentifier} from '@/domain/identifier';
+import {useDraftForm} from '@/hooks/useDraftForm';
 import {useSubmit} from '@/hooks/useSubmit';
 
 interface VoucherForm {
@@ -20,9 +22,10 @@ const FIELDS_BY_ERROR_CODE = {
 } as const;
 
 export function useVoucherForm(
+  draft: Draft,
   checkOut: (payment: Payment) => Promise<void>,
 ): VoucherForm {
-  const form = useForm({defaultValues: {voucherCode: ''}});
+  const form = useDraftForm({voucherCode: draft.voucherCode});
   const [refusal, setRefusal] = useState<unknown>(null);
 
   async function redeemVoucher(values: {voucherCode: string}): Promise<void> {

@@ -6,6 +6,7 @@ import {useDeleteAccount} from '@/api/account';
 import {useOwnedAddresses} from '@/api/ownedAddresses';
 import {ConfirmDialog} from '@/components/ConfirmDialog';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
+import {useExclusiveAction} from '@/hooks/useExclusiveAction';
 import {useSignInOnExpiry} from '@/hooks/useSignInOnExpiry';
 import {useToast} from '@/hooks/useToast';
 
@@ -36,10 +37,16 @@ export function DeletionDialog({
 
   async function deleteAccount(): Promise<void> {
     setErrorMessage(undefined);
-    await deletion.mutateAsync();
-    showToast(t('deletion.done'));
+    const outcome = await deletion.mutateAsync();
+    showToast(t(`deletion.outcomes.${outcome}`));
     closeDialog();
   }
+
+  const confirmDeletion = useExclusiveAction(() =>
+    signInOnExpiry(deleteAccount()).catch(error =>
+      setErrorMessage(getErrorMessage(error)),
+    ),
+  );
 
   return (
     <ConfirmDialog
@@ -55,11 +62,7 @@ export function DeletionDialog({
       isLoading={deletion.isPending}
       errorMessage={errorMessage}
       onCancel={closeDialog}
-      onConfirm={() =>
-        signInOnExpiry(deleteAccount()).catch(error =>
-          setErrorMessage(getErrorMessage(error)),
-        )
-      }
+      onConfirm={confirmDeletion}
     />
   );
 }
