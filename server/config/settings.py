@@ -2,6 +2,7 @@
 
 from urllib.parse import urlsplit
 
+from botocore.config import Config
 from django.core.exceptions import ImproperlyConfigured
 
 from config.base_settings import *  # noqa: F403
@@ -102,6 +103,10 @@ STORAGES = {
             "secret_key": require_variable("S3_SECRET_ACCESS_KEY"),
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             "region_name": env.str("S3_REGION_NAME", default=None),
+            # With botocore's defaults, an outage would hold a request thread for minutes.
+            "client_config": Config(
+                connect_timeout=2, read_timeout=5, retries={"total_max_attempts": 2}
+            ),
         },
     },
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},

@@ -17,6 +17,9 @@ INSTALLED_APPS = [*INSTALLED_APPS, "channels_postgres", "corsheaders"]
 # Tracebacks keep their exception messages.
 LOGGING["formatters"]["redacting"]["class"] = "logging.Formatter"
 
+# The channel layer warns about each event for an account that has no open WebSocket.
+LOGGING["loggers"]["channels_postgres"] = {"level": "ERROR"}
+
 # The browser preview has another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(127\.0\.0\.1|localhost)(:\d+)?$"]
@@ -32,6 +35,8 @@ MEDIA_ROOT = DEV_DATA_DIRECTORY / "media"
 
 EMAIL_BACKEND = "dev.mail.DirectoryEmailBackend"
 
+# PostgreSQL carries events from the worker to the server. The layer requires this alias.
+DATABASES["channels_postgres"] = {**DATABASES["default"]}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_postgres.core.PostgresChannelLayer",

@@ -25,6 +25,14 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
+SEEDED_FIELDS = {
+    "lat": -1.286389,
+    "lng": 36.817223,
+    "from": "-1.2864,36.8172",
+    "to": "-1.29,36.828",
+    "class": "A",
+    "payment": {"method": "voucher", "voucherCode": "AAAA2222AAAA"},
+}
 NO_ROUTE_RESPONSE = {"code": "NoSegment"}
 
 schema = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
@@ -50,14 +58,27 @@ def keep_connection_open():
         signal.connect(close_old_connections)
 
 
+def substitute_seeded_values(case):
+    """Random codes, pins and vouchers never exist, so they reach no success path."""
+    if "code" in case.path_parameters:
+        case.path_parameters["code"] = "KE7H3Q"
+    for fields in (case.body, case.query):
+        if isinstance(fields, dict):
+            fields.update({name: SEEDED_FIELDS[name] for name in SEEDED_FIELDS if name in fields})
+
+
+def send_and_validate(case, token):
+    get_rate_limiter.cache_clear()
+    with transaction.atomic():
+        response = case.call(app=application, headers={"Authorization": f"Bearer {token}"})
+        # Each request starts from the seeded state, even after a logout or a deletion.
+        transaction.set_rollback(True)
+    case.validate_response(response, checks=CHECKS)
+
+
 @schema.parametrize()
 @hypothesis.settings(deadline=None, suppress_health_check=list(hypothesis.HealthCheck))
 def test_response_conforms_to_the_schema(case, token):
-    get_rate_limiter.cache_clear()
-
-    with transaction.atomic():
-        response = case.call(app=application, headers={"Authorization": f"Bearer {token}"})
-        # Each case starts from the seeded state, even after a logout or a deletion.
-        transaction.set_rollback(True)
-
-    case.validate_response(response, checks=CHECKS)
+    send_and_validate(case, token)
+    substitute_seeded_values(case)
+    send_and_validate(case, token)

@@ -38,7 +38,3 @@ html[data-theme='dark'] {
   width: 40px;
   height: 40px;
 }
-
-.login #container {
-  border-radius: 16px;
-}
