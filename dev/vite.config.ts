@@ -17,6 +17,12 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 export default defineConfig(({command}) => ({
   root: path.join(PROJECT_DIRECTORY, 'dev/preview'),
+  // Vite allows one instance per cache directory, and stacks differ by port.
+  cacheDir: path.join(
+    PROJECT_DIRECTORY,
+    'node_modules/.vite',
+    urls.preview.port,
+  ),
   logLevel: 'warn',
   clearScreen: false,
   define: {
