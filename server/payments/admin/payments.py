@@ -27,7 +27,7 @@ class ReviewFilter(admin.SimpleListFilter):
 
 @admin.register(Payment)
 class PaymentAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
-    list_display = ("created_at", "get_amount", "method", "status", "review_reason", "address")
+    list_display = ("get_time", "get_amount", "method", "status", "review_reason", "address")
     list_filter = (ReviewFilter, "status")
     list_select_related = ("address",)
     ordering = ("-created_at", "-id")
@@ -76,6 +76,10 @@ class PaymentAdmin(NoAddMixin, NoEditMixin, NoDeleteMixin, LargeTableAdmin):
             return queryset.filter(pk=UUID(search_term)), False
         except ValueError:
             return queryset.filter(address__code=normalize_identifier(search_term)), False
+
+    @admin.display(description="Created (UTC)")
+    def get_time(self, payment: Payment) -> str:
+        return f"{payment.created_at:%Y-%m-%d %H:%M}"
 
     @admin.display(description="Amount")
     def get_amount(self, payment: Payment) -> str:

@@ -8,10 +8,13 @@ from django.db import IntegrityError
 
 from accounts.tests.factories import UserFactory
 from addresses.models import DigitalAddress
+from addresses.tests.helpers import run_overlapping
 from common.tests.concurrency import BARRIER_TIMEOUT_S, run_concurrently
 from payments import vouchers
+from payments.gateway import Charge, ChargeStatus
 from payments.models import Payment, PaymentStatus, Voucher, VoucherStatus
 from payments.reconciliation import reconcile_payment
+from payments.settlement import apply_charge
 from payments.tests.factories import VoucherFactory
 from payments.tests.helpers import (
     assert_charges_match_addresses,
@@ -145,3 +148,17 @@ def test_concurrent_reconcilers_refund_once(user_client, gateway, run_two_reconc
 
     assert (Payment.objects.get().status, len(gateway.refunds)) == (PaymentStatus.REFUNDED, 1)
     assert_charges_match_addresses(gateway, expected_count=0)
+
+
+def test_stale_reply_does_not_overwrite_a_settlement_in_progress(user_client, gateway):
+    start_pending_purchase(user_client, gateway)
+    gateway.finish_charges("succeeded")
+    payment_id = Payment.objects.get().id
+    stale_charge = Charge(ChargeStatus.PROCESSING)
+
+    run_overlapping(
+        partial(reconcile_payment, payment_id),
+        partial(apply_charge, payment_id, stale_charge, should_email_decline=True),
+    )
+
+    assert Payment.objects.get().status == PaymentStatus.SUCCEEDED
