@@ -25,8 +25,8 @@ const CODEGEN_SCRIPT =
 const HERMES_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
-/** The flags that Gradle and Xcode pass. */
-const HERMES_FLAGS = {android: ['-O', '-output-source-map'], ios: ['-O']};
+/** As in Gradle and Xcode, debug information goes to a source map. */
+const HERMES_FLAGS = ['-O', '-output-source-map', '-w', '-emit-binary'];
 
 /** Returns the standard output. Throws on a non-zero exit status. */
 function runCommand(command: string, args: string[]): string {
@@ -46,6 +46,7 @@ function buildBundle(platform: Platform, bundleFile: string): void {
     '--minify=false',
     `--bundle-output=${bundleFile}`,
     `--sourcemap-output=${bundleFile}.map`,
+    `--assets-dest=${path.dirname(bundleFile)}`,
   ]);
 }
 
@@ -65,12 +66,10 @@ function checkSources(sourceMapFile: string): string {
   return `${sources.length} modules, none for development`;
 }
 
-function checkBytecode(platform: Platform, bundleFile: string): string {
+function checkBytecode(bundleFile: string): string {
   const bytecodeFile = `${bundleFile}.hbc`;
   runCommand(HERMES_COMPILER, [
-    ...HERMES_FLAGS[platform],
-    '-w',
-    '-emit-binary',
+    ...HERMES_FLAGS,
     `-out=${bytecodeFile}`,
     bundleFile,
   ]);
@@ -123,5 +122,5 @@ for (const platform of PLATFORMS) {
   printResult(checkCodegen(platform, path.join(directory, 'codegen')));
   buildBundle(platform, bundleFile);
   printResult(checkSources(`${bundleFile}.map`));
-  printResult(checkBytecode(platform, bundleFile));
+  printResult(checkBytecode(bundleFile));
 }
