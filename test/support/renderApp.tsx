@@ -1,4 +1,4 @@
-import {cleanup, render} from '@testing-library/react-native';
+import {render} from '@testing-library/react-native';
 
 import {App} from '@/App';
 import {createAppStore} from '@/atoms/createStoredAtom';
@@ -13,6 +13,8 @@ import {createSession, findAccount} from '../../dev/registry/state';
 export let registry: Registry;
 export let services: ReturnType<typeof createFakeServices>;
 
+let unmountApp: (() => void) | undefined;
+
 beforeEach(async () => {
   registry = await startRegistry();
   services = createFakeServices(registry.url);
@@ -20,7 +22,8 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  unmountApp?.();
+  unmountApp = undefined;
   await registry.stop();
 });
 
@@ -41,6 +44,6 @@ export function storeSession(email = 'amina@example.com') {
 
 /** Starts the app. A second call is a cold start with the same storage. */
 export function renderApp() {
-  cleanup();
-  return render(<App services={services} />);
+  unmountApp?.();
+  unmountApp = render(<App services={services} />).unmount;
 }
