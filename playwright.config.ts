@@ -46,7 +46,7 @@ export default defineConfig({
   webServer: process.env.E2E_REUSE_STACK
     ? undefined
     : {
-        command: 'tsx test/e2e/support/serve.ts',
+        command: 'node --import tsx test/e2e/support/serve.ts',
         cwd: PROJECT_DIRECTORY,
         wait: {stdout: new RegExp(READY_MESSAGE)},
         timeout: 300_000,

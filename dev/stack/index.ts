@@ -38,13 +38,12 @@ function listServerProcesses(options: StackOptions): StackProcess[] {
     },
     {
       name: 'worker',
-      command:
-        'poetry run celery --quiet -A config worker --beat --concurrency 1',
+      command: 'poetry run celery --quiet -A config worker --beat --pool solo',
       cwd: SERVER_DIRECTORY,
     },
     {
       name: 'stubs',
-      command: 'tsx dev/stubs/main.ts',
+      command: 'node --import tsx dev/stubs/main.ts',
       readinessUrl: new URL('/health', stub),
     },
   ];
