@@ -15,7 +15,7 @@ test('centres a region between the insets', () => {
 test('fits points with a margin inside the insets', () => {
   expect(getCameraTarget({points: [NAIROBI, MOMBASA]}, INSETS)).toEqual({
     bounds: [36.817223, -4.05, 39.66, -1.286389],
-    padding: {top: 172, right: 48, bottom: 240, left: 48},
+    padding: {top: 156, right: 88, bottom: 232, left: 48},
   });
 });
 

@@ -11,8 +11,11 @@ export type CameraTarget =
 
 export const CAMERA_ANIMATION_MS = 400;
 
-/** Space around fitted points, in dp. A pin extends 55 dp above its position. */
-const FIT_MARGIN: Padding = {top: 72, right: 48, bottom: 40, left: 48};
+/**
+ * Space around fitted points, in dp. A pin extends 55 dp above its position, and
+ * the location button covers the rightmost 64 dp.
+ */
+const FIT_MARGIN: Padding = {top: 56, right: 88, bottom: 32, left: 48};
 /** About 220 m. Stops the camera from zooming in without limit on one point. */
 const MIN_SPAN_DEGREES = 0.002;
 

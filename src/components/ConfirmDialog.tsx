@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog, Portal} from 'react-native-paper';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {colors, radii, spacing} from '@/theme';
 
 import {Button} from './Button';
@@ -34,6 +35,7 @@ export function ConfirmDialog({
   errorMessage,
 }: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   useAnnouncement(isVisible ? title : undefined);
   return (
     <Portal>
@@ -44,7 +46,7 @@ export function ConfirmDialog({
         style={styles.dialog}>
         <View role="alertdialog" aria-label={title} style={styles.content}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
-            <IconDisc icon="trash" tone="error" />
+            {!isCompact && <IconDisc icon="trash" tone="error" />}
             <Typography role="heading" variant="title">
               {title}
             </Typography>

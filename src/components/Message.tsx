@@ -48,5 +48,5 @@ export function Message({
 const styles = StyleSheet.create({
   message: {alignItems: 'center', gap: spacing.gutter},
   small: {gap: spacing.md},
-  text: {alignSelf: 'stretch', gap: spacing.xs + 2},
+  text: {gap: spacing.xs + 2, maxWidth: 330, width: '100%'},
 });

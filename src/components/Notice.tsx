@@ -40,7 +40,7 @@ export function Notice({
       <Icon name={icon} color={color} />
       <Typography variant="notice" color={color}>
         {message}
-        {action && ' '}
+        {action && (message.endsWith('.') ? ' ' : '\n')}
         {action && (
           <Typography variant="label" color={color} style={styles.link}>
             {action.label}

@@ -13,6 +13,7 @@ interface PlaceSummaryProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   titleVariant?: 'bodyStrong' | 'title';
+  titleLineCount?: number;
 }
 
 /** A place's icon beside its title, subtitle and `children`. */
@@ -21,13 +22,16 @@ export function PlaceSummary({
   title,
   subtitle,
   titleVariant = 'bodyStrong',
+  titleLineCount,
   children,
 }: PlaceSummaryProps): ReactElement {
   return (
     <View style={styles.row}>
       <IconDisc icon={PLACE_TYPE_ICONS[placeType]} tone="info" isTile />
       <View style={styles.text}>
-        <Typography variant={titleVariant}>{title}</Typography>
+        <Typography variant={titleVariant} numberOfLines={titleLineCount}>
+          {title}
+        </Typography>
         <Typography variant="secondary" color="textSecondary">
           {subtitle}
         </Typography>

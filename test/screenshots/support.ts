@@ -22,6 +22,7 @@ export const test = endToEndTest.extend<{capture: Capture}>({
   capture: async ({page, phone}, provide) => {
     await provide(async (name, awaitedElement) => {
       await expect(awaitedElement).toBeVisible({timeout: 30_000});
+      await page.mouse.move(0, 0);
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         await page.waitForTimeout(ANIMATION_DURATION_MS);

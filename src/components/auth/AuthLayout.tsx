@@ -8,6 +8,7 @@ import {Footer} from '@/components/layout/Footer';
 import {Screen} from '@/components/layout/Screen';
 import {Logo} from '@/components/Logo';
 import {Typography} from '@/components/Typography';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {useIsKeyboardVisible} from '@/hooks/useIsKeyboardVisible';
 import {spacing} from '@/theme';
 
@@ -30,13 +31,14 @@ export function AuthLayout({
   children,
 }: AuthLayoutProps): ReactElement {
   const {bottom} = useSafeAreaInsets();
+  const isCompact = useIsCompactScreen();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <Screen>
       <AppBar variant={barVariant} />
       <Content style={{paddingBottom: bottom + spacing.sm}}>
-        <Logo size={56} />
-        <View style={styles.heading}>
+        {!isCompact && <Logo size={56} />}
+        <View style={[styles.heading, !isCompact && styles.spacious]}>
           <Typography role="heading" variant="headline">
             {title}
           </Typography>
@@ -52,5 +54,6 @@ export function AuthLayout({
 }
 
 const styles = StyleSheet.create({
-  heading: {gap: spacing.xs, marginBottom: spacing.md},
+  heading: {gap: spacing.xs},
+  spacious: {marginBottom: spacing.md},
 });

@@ -9,12 +9,14 @@ interface LocationNoticeProps {
   location: UserLocation;
   /** What each failure means on the current screen. */
   messages: Record<LocationFailure, string>;
+  isInSheet?: boolean;
 }
 
 /** Explains a location failure and offers its remedy. */
 export function LocationNotice({
   location: {failure, openSettings, requestFix},
   messages,
+  isInSheet,
 }: LocationNoticeProps): ReactElement | null {
   const {t} = useTranslation();
   if (!failure) {
@@ -26,7 +28,7 @@ export function LocationNotice({
   };
   return (
     <Notice
-      isFloating
+      isFloating={!isInSheet}
       tone="warning"
       icon="locateOff"
       message={messages[failure]}

@@ -15,7 +15,7 @@ export const common = {
   },
   tabs: {map: 'Map', addresses: 'My addresses', settings: 'Settings'},
   offline: {
-    general: 'You’re offline. We’ll reconnect when we can.',
+    general: 'You’re offline. Reconnecting…',
     savedAddresses: 'You’re offline. Showing saved addresses.',
   },
   errors: {

@@ -4,7 +4,7 @@ export const create = {
     title: 'Pick location',
     next: 'Next',
     dragHint: 'Drag the pin, or tap your entrance',
-    zoomHint: 'Zoom in to find your entrance',
+    zoomHint: 'Zoom in to check',
     locating: 'Finding your location…',
     locatingBody: 'Or tap the map to place the pin yourself.',
     unplaced: 'Place your pin',

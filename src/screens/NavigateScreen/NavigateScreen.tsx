@@ -49,12 +49,8 @@ export function NavigateScreen({
         locate={{
           isLocating: location.isLocating,
           onPress: location.fix ? trip.restart : location.requestFix,
-        }}>
-        <LocationNotice
-          location={location}
-          messages={t('navigate.failures', {returnObjects: true})}
-        />
-      </MapPanel>
+        }}
+      />
       <MapSheet
         action={
           <Button
@@ -63,7 +59,13 @@ export function NavigateScreen({
             onPress={openMapsApp}
           />
         }>
-        {!(location.failure && trip.straightDistanceM === null) && (
+        {location.failure && trip.straightDistanceM === null ? (
+          <LocationNotice
+            isInSheet
+            location={location}
+            messages={t('navigate.failures', {returnObjects: true})}
+          />
+        ) : (
           <TripSummary trip={trip} />
         )}
         <View style={styles.destination}>
@@ -71,7 +73,7 @@ export function NavigateScreen({
             <Typography variant="secondary" color="textSecondary">
               {t('navigate.destination')}
             </Typography>
-            <Typography variant="bodyStrong">
+            <Typography variant="bodyStrong" numberOfLines={2}>
               {address.label || t('address.unlabeled')}
             </Typography>
           </View>

@@ -43,14 +43,6 @@ export function PickLocationScreen({
     }
   }, [country, isPlacedByHand, pin, saveDraftPin]);
 
-  function getHint(): string | undefined {
-    if (!isPlacedByHand) {
-      return isAtSea ? undefined : t('pickLocation.dragHint');
-    }
-    const isZoomedOut = region.zoom < ZOOM_LEVELS.neighborhood;
-    return isZoomedOut && country ? t('pickLocation.zoomHint') : undefined;
-  }
-
   function openDetails(): void {
     if (pin && country) {
       stopFollowing();
@@ -68,7 +60,10 @@ export function PickLocationScreen({
           pin: {
             position: pin?.position ?? region.center,
             isMuted: !pin || isAtSea,
-            hint: getHint(),
+            hint:
+              isPlacedByHand || isAtSea
+                ? undefined
+                : t('pickLocation.dragHint'),
           },
           onPinMove: placeByHand,
           onRegionChange: setRegion,
@@ -99,6 +94,7 @@ export function PickLocationScreen({
           pin={pin}
           countryQuery={countryQuery}
           isLocating={location.isLocating}
+          isZoomedOut={region.zoom < ZOOM_LEVELS.neighborhood}
         />
       </MapSheet>
     </Screen>

@@ -15,6 +15,7 @@ import {Message} from '@/components/Message';
 import {PLACE_TYPE_ICONS} from '@/components/placeTypeIcons';
 import {Typography} from '@/components/Typography';
 import {useAddressActions} from '@/hooks/useAddressActions';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import type {ScreenProps} from '@/navigation/routes';
 import {radii, spacing} from '@/theme';
 
@@ -24,13 +25,14 @@ export function ResultScreen({
 }: ScreenProps<'Result'>): ReactElement {
   const {address} = route.params;
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   const {copyCode, shareAddress} = useAddressActions(address);
   return (
     <Screen>
-      <Content style={styles.content}>
+      <Content style={!isCompact && styles.content}>
         <Message
           size="large"
-          artwork={<IconDisc icon="check" tone="success" />}
+          artwork={!isCompact && <IconDisc icon="check" tone="success" />}
           title={t('result.title')}
           body={t('result.body')}
         />
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'center',
   },
-  map: {borderRadius: radii.card, flexGrow: 1, minHeight: 160},
+  map: {borderRadius: radii.card, flexGrow: 1, minHeight: 104},
 });

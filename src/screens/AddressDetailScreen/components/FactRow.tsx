@@ -38,7 +38,10 @@ export function FactRow({
         {value || t('addressDetail.notSet')}
       </Typography>
       {isPermanent && (
-        <View role="img" aria-label={t('addressDetail.permanent')}>
+        <View
+          role="img"
+          aria-label={t('addressDetail.permanent')}
+          style={styles.lock}>
           <Icon name="lock" color="textSecondary" size={16} />
         </View>
       )}
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
   },
   name: {flexShrink: 0},
   value: {flex: 1},
+  lock: {marginTop: 2},
 });

@@ -7,10 +7,12 @@ import {Logo} from '@/components/Logo';
 import {SearchBar} from '@/components/SearchBar';
 import {Touchable} from '@/components/Touchable';
 import {Typography} from '@/components/Typography';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {MAX_CONTROL_FONT_SCALE, sizes, spacing} from '@/theme';
 
 export function SearchButton({onPress}: {onPress: () => void}): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   return (
     <SearchBar>
       <Touchable onPress={onPress} style={styles.button}>
@@ -22,7 +24,7 @@ export function SearchButton({onPress}: {onPress: () => void}): ReactElement {
           style={styles.text}>
           {t('search.placeholder')}
         </Typography>
-        <Icon name="search" color="textSecondary" />
+        {!isCompact && <Icon name="search" color="textSecondary" />}
       </Touchable>
     </SearchBar>
   );

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconDisc} from '@/components/IconDisc';
 import {Message} from '@/components/Message';
 import {formatMoney, type Money} from '@/domain/money';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {spacing} from '@/theme';
 
 interface GooglePayPanelProps {
@@ -17,13 +18,19 @@ export function GooglePayPanel({
   price,
 }: GooglePayPanelProps): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   const state = isAvailable ? 'googlePay' : 'googlePayUnavailable';
   return (
-    <View style={styles.panel}>
+    <View style={!isCompact && styles.panel}>
       <Message
         size="small"
         artwork={
-          <IconDisc icon="creditCard" tone={isAvailable ? 'info' : 'neutral'} />
+          !isCompact && (
+            <IconDisc
+              icon="creditCard"
+              tone={isAvailable ? 'info' : 'neutral'}
+            />
+          )
         }
         title={t(`payment.${state}Title`)}
         body={t(`payment.${state}Body`, {price: formatMoney(price)})}

@@ -10,6 +10,7 @@ import {Typography} from '@/components/Typography';
 import {PREFIX_LENGTH} from '@/domain/addressCode';
 import {formatCoordinates} from '@/domain/coordinates';
 import {formatMoney, type Money} from '@/domain/money';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {colors, spacing} from '@/theme';
 
 interface OrderSummaryProps {
@@ -24,6 +25,7 @@ export function OrderSummary({
   price,
 }: OrderSummaryProps): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   const place = [
     t('address.country', draft.country),
     formatCoordinates(draft.position, ',\u00A0'),
@@ -37,7 +39,8 @@ export function OrderSummary({
       <PlaceSummary
         placeType={draft.placeType}
         title={draft.label.trim()}
-        subtitle={place.join(' · ')}
+        subtitle={place.join(isCompact ? '\n' : ' · ')}
+        titleLineCount={isCompact ? 1 : undefined}
       />
       <View style={styles.total}>
         <Typography variant="secondary" color="textSecondary">

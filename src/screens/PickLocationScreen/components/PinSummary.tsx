@@ -6,30 +6,30 @@ import {StyleSheet, View} from 'react-native';
 import {hasErrorCode} from '@/api/ApiError';
 import type {Country} from '@/api/generated/schema';
 import type {DraftPin} from '@/atoms/draft';
-import {Badge} from '@/components/Badge';
 import {Notice} from '@/components/Notice';
 import {RetryNotice} from '@/components/RetryNotice';
 import {Spinner} from '@/components/Spinner';
 import {Typography} from '@/components/Typography';
-import {GOOD_ACCURACY_M} from '@/domain/address';
 import {formatCoordinates} from '@/domain/coordinates';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {useDistanceFormat} from '@/hooks/useDistanceFormat';
 import {spacing} from '@/theme';
+
+import {AccuracyBadge} from './AccuracyBadge';
 
 interface PinSummaryProps {
   pin: DraftPin | null;
   countryQuery: UseQueryResult<Country>;
   isLocating: boolean;
+  isZoomedOut: boolean;
 }
 
 export function PinSummary({
   pin,
   countryQuery: {data: country, error, refetch},
   isLocating,
+  isZoomedOut,
 }: PinSummaryProps): ReactElement {
   const {t} = useTranslation();
-  const formatDistance = useDistanceFormat();
   const countryText = country && t('address.country', country);
   useAnnouncement(countryText);
 
@@ -73,22 +73,10 @@ export function PinSummary({
         <Typography variant="title" color={country ? 'text' : 'textSecondary'}>
           {countryText ?? t('pickLocation.resolving')}
         </Typography>
-        {!country && <Spinner />}
-        {country && pin.accuracyM !== null && (
-          <Badge
-            tone={pin.accuracyM > GOOD_ACCURACY_M ? 'warning' : 'success'}
-            icon="crosshair"
-            label={t('pickLocation.accuracy', {
-              distance: formatDistance(pin.accuracyM),
-            })}
-          />
-        )}
-        {country && pin.accuracyM === null && (
-          <Badge
-            tone="neutral"
-            icon="mapPin"
-            label={t('pickLocation.placedByHand')}
-          />
+        {country ? (
+          <AccuracyBadge accuracyM={pin.accuracyM} isZoomedOut={isZoomedOut} />
+        ) : (
+          <Spinner />
         )}
       </View>
       {coordinates}
@@ -101,7 +89,8 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     justifyContent: 'space-between',
   },
 });

@@ -14,6 +14,7 @@ import {computeDistanceM} from '@/domain/distance';
 import {useAddressActions} from '@/hooks/useAddressActions';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useDistanceFormat} from '@/hooks/useDistanceFormat';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {spacing} from '@/theme';
 
 interface AddressSheetProps {
@@ -26,6 +27,7 @@ export function AddressSheet({
   origin,
 }: AddressSheetProps): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   const navigation = useNavigation();
   const formatDistance = useDistanceFormat();
   const {copyCode, shareAddress} = useAddressActions(address);
@@ -50,7 +52,7 @@ export function AddressSheet({
       <PlaceSummary
         placeType={address.placeType}
         title={title}
-        titleVariant="title"
+        titleVariant={isCompact ? 'bodyStrong' : 'title'}
         subtitle={facts.join(' · ')}
       />
       <View style={styles.codeRow}>

@@ -63,7 +63,8 @@ export function LookupResult({
         map={{
           camera: camera ?? addressRegion ?? lastRegion,
           pin: address && {position: address},
-          userLocation: location.fix ?? undefined,
+          // Without an address, the user's dot could be mistaken for the result.
+          userLocation: (address && location.fix) ?? undefined,
         }}
         header={<QueryBar query={query} onEdit={onEdit} onClose={onClose} />}
         locate={address && locate}>

@@ -10,10 +10,12 @@ import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {Icon} from '@/components/Icon';
 import {Typography} from '@/components/Typography';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {colors, radii, sizes, spacing} from '@/theme';
 
 export function AccountCard(): ReactElement {
   const {t} = useTranslation();
+  const isCompact = useIsCompactScreen();
   const navigation = useNavigation();
   const user = useAtomValue(userAtom);
   const {data: addresses} = useOwnedAddresses();
@@ -37,7 +39,10 @@ export function AccountCard(): ReactElement {
           )}
         </View>
         <View style={styles.text}>
-          <Typography variant="bodyStrong">
+          <Typography
+            variant={isCompact ? 'label' : 'bodyStrong'}
+            ellipsizeMode="middle"
+            numberOfLines={user ? 1 : undefined}>
             {user ? user.email : t('settings.guestTitle')}
           </Typography>
           <Typography variant="secondary" color="textSecondary">
