@@ -11,7 +11,15 @@ process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 
 export const REQUEST_TIMEOUT_MS = 15000;
 
+const nodeFetch = globalThis.fetch;
 let fetchSpy: jest.SpyInstance;
+
+/** As in React Native, resolves only when the whole body has arrived. */
+async function fetchWholeResponse(request: Request) {
+  const response = await nodeFetch(request);
+  await response.clone().arrayBuffer();
+  return response;
+}
 
 beforeEach(() => {
   // Replies and timers arrive between a test's steps, outside any `act` scope.
@@ -20,7 +28,9 @@ beforeEach(() => {
     advanceTimers: 10,
     doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
   });
-  fetchSpy = jest.spyOn(globalThis, 'fetch');
+  fetchSpy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(fetchWholeResponse);
 });
 
 afterEach(() => {
