@@ -11,6 +11,7 @@ from knox.models import AuthToken
 
 from accounts.models import User
 from common.errors import RateLimitError
+from common.large_table_admin import LargeTableAdmin
 from common.rate_limits import enforce_client_rate_limit
 
 
@@ -36,13 +37,12 @@ admin.site.unregister([AuthToken, EmailAddress, SocialAccount, SocialApp, Social
 
 
 @admin.register(User)
-class UserAdmin(admin.ModelAdmin[User]):
+class UserAdmin(LargeTableAdmin):
     list_display = ("email", "display_name", "is_active", "is_staff", "created_at")
     list_filter = ("is_active", "is_staff")
     search_fields = ("email",)
     search_help_text = "A complete e-mail address"
     ordering = ("-created_at",)
-    show_full_result_count = False
     fields = ("email", "display_name", "created_at", "is_active", "is_staff", "groups")
     readonly_fields = ("email", "display_name", "created_at")
     filter_horizontal = ("groups",)

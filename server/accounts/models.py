@@ -37,6 +37,17 @@ class User(AbstractBaseUser, PermissionsMixin):
     USERNAME_FIELD = "email"
 
     class Meta:
+        # For the admin's filters, which would otherwise scan the table for these rare rows.
+        indexes = [
+            models.Index(
+                name="user_staff_index", fields=["created_at"], condition=models.Q(is_staff=True)
+            ),
+            models.Index(
+                name="user_inactive_index",
+                fields=["created_at"],
+                condition=models.Q(is_active=False),
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="user_email_is_lower_case", condition=models.Q(email=Lower("email"))

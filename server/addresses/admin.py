@@ -8,9 +8,9 @@ from django.http import HttpRequest
 
 from accounts.models import User
 from addresses.errors import AddressNotFoundError
-from addresses.large_table_admin import LargeTableAdmin
 from addresses.models import EDITABLE_FIELDS, DigitalAddress
 from addresses.services import update_address_details
+from common.large_table_admin import LargeTableAdmin
 from common.text import normalize_identifier
 
 READ_ONLY_FIELDS = (

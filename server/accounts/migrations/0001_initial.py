@@ -84,6 +84,22 @@ class Migration(migrations.Migration):
                 ("attempt_count", models.PositiveSmallIntegerField(default=0)),
             ],
         ),
+        migrations.AddIndex(
+            model_name="user",
+            index=models.Index(
+                condition=models.Q(("is_staff", True)),
+                fields=["created_at"],
+                name="user_staff_index",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="user",
+            index=models.Index(
+                condition=models.Q(("is_active", False)),
+                fields=["created_at"],
+                name="user_inactive_index",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="user",
             constraint=models.CheckConstraint(

@@ -3,6 +3,7 @@ from django.contrib.admin.models import LogEntry
 
 from accounts.models import User
 from accounts.tests.factories import PASSWORD, UserFactory
+from common.large_table_admin import CappedPaginator
 
 pytestmark = pytest.mark.django_db
 
@@ -48,6 +49,13 @@ def test_search_finds_a_user_by_email(admin_client):
     response = admin_client.get("/admin/accounts/user/", {"q": " Amina@example.com"})
 
     assert list(response.context["cl"].result_list) == [user]
+
+
+def test_list_stops_counting_at_the_cap(admin_client, monkeypatch):
+    monkeypatch.setattr(CappedPaginator, "max_count", 2)
+    UserFactory.create_batch(3)
+
+    assert admin_client.get("/admin/accounts/user/").context["cl"].result_count == 2
 
 
 def test_user_cannot_be_deleted(admin_client, user):

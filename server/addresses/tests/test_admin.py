@@ -1,9 +1,9 @@
 from django.urls import reverse
 
-from addresses.large_table_admin import CappedPaginator
 from addresses.models import EDITABLE_FIELDS, DigitalAddress
 from addresses.services import erase_owner_addresses
 from addresses.tests.factories import NAIROBI, DigitalAddressFactory
+from common.large_table_admin import CappedPaginator
 
 LIST_URL = reverse("admin:addresses_digitaladdress_changelist")
 FORM_DATA = {"label": "Shop", "place_type": "business"}

@@ -5,7 +5,7 @@ from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from addresses.large_table_admin import LargeTableAdmin
+from common.large_table_admin import LargeTableAdmin
 from common.text import normalize_identifier
 from payments.admin.mixins import NoAddMixin, NoDeleteMixin, NoEditMixin
 from payments.models import Payment

@@ -9,7 +9,7 @@ from django.template.response import TemplateResponse
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
-from addresses.large_table_admin import LargeTableAdmin
+from common.large_table_admin import LargeTableAdmin
 from payments.admin.mixins import NoAddMixin, NoDeleteMixin, NoEditMixin
 from payments.forms import VoucherBatchForm
 from payments.models import Voucher, VoucherBatch, VoucherStatus
