@@ -1,13 +1,14 @@
 """The printable address plate. It shows only the code and its link, so it never goes stale."""
 
 import hashlib
+from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
 
 import segno
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageColor, ImageDraw, ImageFont
 
 from addresses.codes import PREFIX_LENGTH
 from sharing.links import build_share_url
@@ -36,9 +37,9 @@ def load_plate(code: str) -> bytes:
     # The digest of the link retires stored plates when PUBLIC_URL changes.
     link_digest = hashlib.sha256(build_share_url(code).encode()).hexdigest()[:12]
     name = f"plates/{code}-{link_digest}.png"
-    if default_storage.exists(name):
-        with default_storage.open(name) as file:
-            return bytes(file.read())
+    # S3Storage.exists() would create a boto3 session of 18 MB in each thread; open() shares one.
+    with suppress(FileNotFoundError), default_storage.open(name) as file:
+        return bytes(file.read())
     content = draw_plate(code)
     default_storage.save(name, ContentFile(content))
     return content
@@ -50,7 +51,8 @@ def build_qr_code(code: str) -> segno.QRCode:
 
 
 def draw_plate(code: str) -> bytes:
-    image = Image.new("RGB", (WIDTH, HEIGHT), NAVY)
+    # A palette image takes a quarter of the memory of RGB, and 300 dpi needs no antialiasing.
+    image = Image.new("P", (WIDTH, HEIGHT), ImageColor.getrgb(NAVY))
     ImageDraw.Draw(image).rounded_rectangle(
         (FRAME_INSET, FRAME_INSET, WIDTH - FRAME_INSET, HEIGHT - FRAME_INSET),
         radius=FRAME_RADIUS,
@@ -91,8 +93,9 @@ def _draw_qr_panel(image: Image.Image, qr_code: segno.QRCode) -> None:
     )
     # symbol_size includes the quiet zone, which the white panel provides.
     module_count, _ = qr_code.symbol_size()
-    symbol_file = BytesIO()
-    qr_code.save(symbol_file, kind="png", scale=QR_PANEL_SIZE // module_count, border=0, dark=NAVY)
-    symbol = Image.open(symbol_file)
-    margin = (QR_PANEL_SIZE - symbol.width) // 2
-    image.paste(symbol, (left + margin, QR_TOP + margin))
+    scale = QR_PANEL_SIZE // module_count
+    mask_file = BytesIO()
+    qr_code.save(mask_file, kind="png", scale=scale, border=0, dark="white", light="black")
+    mask = Image.open(mask_file)
+    margin = (QR_PANEL_SIZE - mask.width) // 2
+    ImageDraw.Draw(image).bitmap((left + margin, QR_TOP + margin), mask, fill=NAVY)

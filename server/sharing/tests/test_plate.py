@@ -47,6 +47,14 @@ def test_is_a_png_at_300_dpi(client):
     assert Image.open(BytesIO(response.content)).info["dpi"] == pytest.approx((300, 300), abs=0.01)
 
 
+def test_uses_only_the_brand_colors():
+    image = Image.open(BytesIO(plates.draw_plate("KE7H3Q"))).convert("RGB")
+
+    colors = {"#{:02X}{:02X}{:02X}".format(*color) for _, color in image.getcolors()}
+
+    assert colors == {plates.NAVY, plates.AMBER, plates.SLATE, plates.WHITE}
+
+
 def test_second_request_is_served_from_storage(client, monkeypatch):
     DigitalAddressFactory(code="KE7H3Q")
     expected = client.get(URL).content
