@@ -13,7 +13,7 @@ from django.utils import timezone
 
 from accounts.events import send_account_event
 from addresses.services import activate_address, release_address
-from payments.anonymization import anonymize_payment
+from payments.anonymization import anonymize_payments
 from payments.emails import queue_payment_email
 from payments.gateway import Charge, ChargeStatus, RefundStatus
 from payments.models import Payment, PaymentStatus, ReviewReason
@@ -180,7 +180,7 @@ def _lock_payment(payment_id: UUID) -> Payment | None:
 def _save_payment(payment: Payment) -> None:
     payment.save()
     if payment.user_id is None and payment.next_check_at is None:
-        anonymize_payment(payment)
+        anonymize_payments(Payment.objects.filter(pk=payment.pk))
 
 
 def _get_age(payment: Payment) -> timedelta:
