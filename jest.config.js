@@ -1,6 +1,11 @@
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/scripts'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/test',
+    '<rootDir>/scripts',
+  ],
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/test/e2e/', '/test/screenshots/'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -83,7 +83,6 @@ const styles = StyleSheet.create({
   plate: {
     alignItems: 'center',
     backgroundColor: colors.codeBackground,
-    direction: 'ltr',
     flexDirection: 'row',
     justifyContent: 'center',
   },

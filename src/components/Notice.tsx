@@ -2,7 +2,14 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {colors, radii, shadows, sizes, spacing} from '@/theme';
+import {
+  colors,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '@/theme';
 
 import {Icon} from './Icon';
 import type {IconName} from './icons';
@@ -38,7 +45,10 @@ export function Notice({
   const content = (
     <>
       <Icon name={icon} color={color} />
-      <Typography variant="notice" color={color}>
+      <Typography
+        variant="notice"
+        color={color}
+        maxFontSizeMultiplier={isFloating ? MAX_CONTROL_FONT_SCALE : undefined}>
         {message}
         {action && (message.endsWith('.') ? ' ' : '\n')}
         {action && (

@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useMemo,
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
@@ -48,19 +49,29 @@ export function MapPanel({
   // Loads a failed map again when the connection changes.
   useEffect(() => () => setHasFailed(false), [isOffline]);
 
+  // A sheet that grows with its content shrinks the map, so points are fitted again.
+  const [height, setHeight] = useState(0);
+  const camera = useMemo(
+    () => ('points' in map.camera && height > 0 ? {...map.camera} : map.camera),
+    [height, map.camera],
+  );
+
   const paddingTop = isFullScreen ? safeArea.top : 0;
   const insets = {
     top: paddingTop + (header ? sizes.input + spacing.sm : 0),
     bottom: footer ? sizes.button + spacing.gutter : radii.sheet,
   };
   return (
-    <View style={[styles.panel, {paddingTop}]}>
+    <View
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
+      style={[styles.panel, {paddingTop}]}>
       <View style={[styles.map, !footer && styles.underSheet]}>
         {hasFailed ? (
           <MapIllustration />
         ) : (
           <MapView
             {...map}
+            camera={camera}
             insets={insets}
             onLoadError={() => setHasFailed(true)}
           />

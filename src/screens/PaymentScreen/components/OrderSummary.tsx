@@ -28,7 +28,7 @@ export function OrderSummary({
   const isCompact = useIsCompactScreen();
   const place = [
     t('address.country', draft.country),
-    formatCoordinates(draft.position, ',\u00A0'),
+    formatCoordinates(draft.position),
   ];
   const product = [
     t('address.className', {addressClass: plan.addressClass}),
