@@ -29,7 +29,7 @@ export function ResultScreen({
   const {copyCode, shareAddress} = useAddressActions(address);
   return (
     <Screen>
-      <Content style={!isCompact && styles.content}>
+      <Content style={styles.content}>
         <Message
           size="large"
           artwork={!isCompact && <IconDisc icon="check" tone="success" />}
@@ -67,7 +67,7 @@ export function ResultScreen({
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.gutter, paddingTop: spacing.gutter},
+  content: {paddingBottom: spacing.xs, paddingTop: spacing.gutter},
   row: {
     alignItems: 'center',
     flexDirection: 'row',

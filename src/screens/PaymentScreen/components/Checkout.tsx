@@ -15,6 +15,7 @@ import {Notice} from '@/components/Notice';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {selectPrice} from '@/domain/money';
 import {useExitGuard} from '@/hooks/useExitGuard';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import type {UnsuccessfulOutcome} from '@/navigation/routes';
 import {useCheckout} from '@/screens/PaymentScreen/hooks/useCheckout';
 import {useGooglePayment} from '@/screens/PaymentScreen/hooks/useGooglePay';
@@ -47,6 +48,7 @@ export function Checkout({
 }: CheckoutProps): ReactElement {
   const {t} = useTranslation();
   const {paymentSheet} = useServices();
+  const isCompact = useIsCompactScreen();
   const isOffline = useAtomValue(isOfflineAtom);
   const [method, setMethod] = useState<Payment['method']>(
     googlePay && !draft.voucherCode ? 'gpay' : 'voucher',
@@ -108,11 +110,11 @@ export function Checkout({
         ) : (
           <GooglePayPanel isAvailable={googlePay !== null} price={price} />
         )}
-        <View style={styles.permanence}>
+        <View style={!isCompact && styles.permanence}>
           <Notice tone="info" icon="lock" message={t('payment.permanence')} />
         </View>
       </Content>
-      <Footer>
+      <Footer hasDivider={isCompact}>
         {refusal ? (
           <RefusalNotice error={refusal} onChangeClass={onChangeClass} />
         ) : (
