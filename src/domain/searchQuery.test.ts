@@ -75,6 +75,8 @@ describe('pasted text', () => {
   test.each([
     ['KE7H3Q APT', 'KE7H3Q'],
     ['see KE7H3Q', 'KE7H3Q'],
+    ['KEGSEA APT', 'KEGSEA'],
+    ['see KEGSEA', 'KEGSEA'],
     ['Pay: KE7H3Q', 'KE7H3Q'],
     ['Gate KEM42XB', 'KEM42XB'],
   ])('does not join a word and a code in %j', (query, code) => {
@@ -88,6 +90,12 @@ describe('pasted text', () => {
     ['KE7H3Q, I repeat, ke7h3q', 'KE7H3Q'],
   ])('finds the code in the sentence %j', (query, code) => {
     expect(parseSearchQuery(query)).toEqual({code});
+  });
+
+  test('offers a choice between a code without digits and a word with them', () => {
+    expect(parseSearchQuery('KEGSEA, Gate12')).toEqual({
+      error: {reason: 'ambiguous', suggestions: ['KEGSEA', 'GATE12']},
+    });
   });
 
   test('offers a choice between several codes', () => {

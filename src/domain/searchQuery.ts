@@ -30,30 +30,32 @@ function findLinkedCode(query: string): string | undefined {
 }
 
 /**
- * Ordinary words such as "street" are well-formed codes too. Codes with a digit
- * therefore rank first, and the others count only when written in upper case.
+ * Ordinary words such as "street" are well-formed codes too, so a word counts
+ * only if it has a digit or is in upper case. One with both outranks the rest.
  */
 function findEmbeddedCodes(words: string[]): string[] {
-  const candidates = words.filter(word =>
-    isAddressCode(normalizeIdentifier(word)),
+  const candidates = words
+    .map(word => ({
+      code: normalizeIdentifier(word),
+      isUpperCase: word === word.toUpperCase(),
+      hasDigit: /\d/.test(normalizeIdentifier(word)),
+    }))
+    .filter(word => isAddressCode(word.code))
+    .filter(word => word.hasDigit || word.isUpperCase);
+  const likeliest = candidates.filter(
+    word => word.hasDigit && word.isUpperCase,
   );
-  const codesWithDigit = candidates
-    .map(normalizeIdentifier)
-    .filter(code => /\d/.test(code));
-  const upperCaseCodes = candidates
-    .filter(word => word === word.toUpperCase())
-    .map(normalizeIdentifier);
-  return [
-    ...new Set(codesWithDigit.length > 0 ? codesWithDigit : upperCaseCodes),
-  ];
+  const selected = likeliest.length > 0 ? likeliest : candidates;
+  return [...new Set(selected.map(word => word.code))];
 }
 
 /** True for "KE7H3Q APT" and "see KE7H3Q", which also join into longer codes. */
-function isCodeBesideWord(words: string[]): boolean {
-  const normalizedWords = words.map(normalizeIdentifier);
+function isCodeBesideWord(codes: string[], words: string[]): boolean {
   return (
-    normalizedWords.some(word => isAddressCode(word) && /\d/.test(word)) &&
-    normalizedWords.some(word => /^[A-Z]{3,}$/.test(word))
+    codes.length > 0 &&
+    words
+      .map(normalizeIdentifier)
+      .some(word => !codes.includes(word) && /^[A-Z]{3,}$/.test(word))
   );
 }
 
@@ -84,11 +86,11 @@ export function parseSearchQuery(query: string): ParsedSearchQuery {
     .split(WORD_SEPARATORS)
     .filter(word => normalizeIdentifier(word) !== '');
   const joined = normalizeIdentifier(words.join(''));
-  if (isAddressCode(joined) && !isCodeBesideWord(words)) {
+  const codes = findEmbeddedCodes(words);
+  if (isAddressCode(joined) && !isCodeBesideWord(codes, words)) {
     return {code: joined};
   }
 
-  const codes = findEmbeddedCodes(words);
   if (codes.length > 1) {
     const suggestions = codes.slice(0, MAX_SUGGESTION_COUNT);
     return {error: {reason: 'ambiguous', suggestions}};
