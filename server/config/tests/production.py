@@ -33,9 +33,9 @@ def build_environment(**overrides):
     }
 
 
-def load_production_settings(**overrides):
+def load_production_settings(module_name="config.settings", **overrides):
     with mock.patch.dict(os.environ, build_environment(**overrides)):
-        return runpy.run_module("config.settings")
+        return runpy.run_module(module_name)
 
 
 def run_management_command(*arguments, **overrides):
