@@ -147,3 +147,14 @@ test('Payment with Google Pay', async ({page, capture}) => {
   await payWithGooglePay(page, 'Approve');
   await capture('created', getHeading(page, 'Your address is ready'));
 });
+
+test('A purchase without a reply', async ({page, phone, capture}) => {
+  await openPayment(page, LONGEST_DETAILS);
+  await delayRequests(page, '/addresses');
+  await payWithVoucher(page, await issueVoucher('D'));
+  await page.locator('[aria-busy=true]').waitFor();
+  await phone.launch();
+  await capture('map-check-purchase', getButton(page, 'Check'));
+  await getButton(page, 'Check').click();
+  await capture('payment-not-received', getAlert(page, 'didn’t reach us'));
+});

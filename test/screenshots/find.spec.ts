@@ -60,6 +60,8 @@ test('Search result', async ({page, phone, account, capture}) => {
   await getText(page, /away$/).waitFor();
   await phone.launch({}, '/a/KEM42XB');
   await capture('result', getText(page, /away$/));
+  await phone.launch({}, '/a/US12');
+  await capture('result-invalid-link', getText(page, /no valid code/));
   await phone.launch({}, '/a/KE9ZZ2');
   await capture('result-unknown', getButton(page, 'Edit search'));
 

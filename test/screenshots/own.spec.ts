@@ -7,7 +7,11 @@ import {
   SERVER_ERROR,
   test,
 } from './support';
-import {createAddress, expireTokens} from '../e2e/support/backend';
+import {
+  createAddress,
+  expireTokens,
+  settlePayments,
+} from '../e2e/support/backend';
 import {
   openAddressDetail,
   openPayment,
@@ -123,4 +127,28 @@ test('A pending address, and offline', async ({
   await getField(page, 'Label').fill(LONGEST_LABEL);
   await getButton(page, 'Save changes').click();
   await capture('edit-failed', getAlert(page, 'can’t reach'));
+});
+
+test('A plate that fails to load', async ({page, phone, account, capture}) => {
+  const {label} = await createAddress(account);
+  await replaceWithError(page, '/a/*/plate.png', SERVER_ERROR);
+  await phone.launch();
+  await signIn(page, account);
+  await openAddressDetail(page, label);
+  await getButton(page, 'Show QR plate').click();
+  await capture('plate-failed', getButton(page, 'Retry'));
+});
+
+test('A released address', async ({page, phone, account, capture}) => {
+  await phone.launch();
+  await signIn(page, account);
+  await openPayment(page, {label: 'Green door'});
+  await payWithGooglePay(page, 'Time out, then decline');
+  await getButton(page, 'Go to My addresses').click();
+  await openAddressDetail(page, 'Green door');
+  await settlePayments();
+  const heading = getHeading(page, 'This address wasn’t created');
+  // The worker's next reconciliation releases the address.
+  await heading.waitFor({timeout: 90_000});
+  await capture('detail-released', heading);
 });
